@@ -1,0 +1,33 @@
+// Timestamps keep milliseconds only, so that a JavaScript Date in a page cursor is exact.
+export const up = (db) =>
+    db.raw(`
+        create domain user_role as text check (value in ('artist', 'staff'));
+
+        create table users (
+            id uuid primary key default gen_random_uuid(),
+            email text unique check (email = lower(btrim(email))),
+            password_hash text,
+            role user_role not null default 'artist',
+            is_admin boolean not null default false,
+            display_name text not null check (char_length(display_name) between 1 and 80),
+            email_confirmed_at timestamptz(3),
+            notices_enabled boolean not null default true,
+            created_at timestamptz(3) not null default now(),
+            deletion_requested_at timestamptz(3),
+            deactivated_at timestamptz(3),
+            deleted_at timestamptz(3),
+            constraint admin_is_staff check (role = 'staff' or not is_admin),
+            constraint credentials_until_deleted check (
+                num_nonnulls(email, password_hash) = case when deleted_at is null then 2 else 0 end
+            )
+        );
+
+        create table sessions (
+            token_hash text primary key,
+            user_id uuid not null references users,
+            expires_at timestamptz(3) not null
+        );
+        create index on sessions (user_id);
+    `);
+
+export const down = (db) => db.raw("drop table sessions, users; drop domain user_role");

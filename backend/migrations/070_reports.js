@@ -1,0 +1,38 @@
+export const up = (db) =>
+    db.raw(`
+        create domain ad_platform as text check (value in ('meta', 'google', 'tiktok'));
+
+        create table reports (
+            id uuid primary key default gen_random_uuid(),
+            campaign_id uuid not null references campaigns,
+            title text not null check (char_length(title) between 1 and 120),
+            period_start date not null,
+            period_end date not null check (period_end >= period_start),
+            -- [{ label, value, unit? }]
+            metrics jsonb not null,
+            notes text not null default '',
+            status text not null default 'draft' check (status in ('draft', 'published')),
+            source text not null default 'typed' check (source in ('typed', 'imported')),
+            platform ad_platform,
+            -- In US cents. Null if the report states no spend.
+            spend_cents integer check (spend_cents >= 0),
+            -- Set if the imported file was not in dollars. original_spend is in major units.
+            original_currency text,
+            original_spend numeric,
+            -- [{ date, spend_cents?, impressions?, … }], oldest first, keyed by figure id.
+            by_day jsonb not null default '[]',
+            -- [{ name, spend_cents?, impressions?, … }]
+            by_region jsonb not null default '[]',
+            -- Identifies an import's content, so that importing it again adds no report.
+            import_fingerprint text,
+            created_at timestamptz(3) not null default clock_timestamp(),
+            published_at timestamptz(3),
+            corrected_at timestamptz(3),
+            unique (campaign_id, import_fingerprint),
+            constraint published_at_matches_status
+                check ((published_at is not null) = (status = 'published'))
+        );
+        create index on reports (campaign_id, published_at);
+    `);
+
+export const down = (db) => db.raw("drop table reports; drop domain ad_platform");
