@@ -1,0 +1,20 @@
+import nodemailer from "nodemailer";
+import pino from "pino";
+import { createDatabase } from "./database.js";
+
+const SMTP_TIMEOUT_MS = 15_000;
+
+/**
+ * Builds the dependencies that services and jobs take as their first argument.
+ * Controllers read the same object from `req.app.locals`.
+ */
+export const createContext = ({ settings, processor }) => {
+    const logger = pino({ level: settings.LOG_LEVEL }, pino.destination({ sync: false }));
+    const mailer = nodemailer.createTransport({
+        url: settings.SMTP_URL,
+        connectionTimeout: SMTP_TIMEOUT_MS,
+        greetingTimeout: SMTP_TIMEOUT_MS,
+        socketTimeout: SMTP_TIMEOUT_MS,
+    });
+    return { settings, processor, logger, mailer, db: createDatabase(settings, logger) };
+};

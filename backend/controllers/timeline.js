@@ -1,0 +1,26 @@
+import { listTimelineEvents } from "../models/timelineEvents.js";
+import { applyStaffTransition } from "../services/staffTransitions.js";
+import { addTimelineNote } from "../services/timeline.js";
+import { sendCreated, sendData, sendPage } from "./envelope.js";
+
+// @route   GET /api/campaigns/:id/timeline
+// @access  Owner or staff
+export const getTimeline = async (req, res) => {
+    sendPage(res, await listTimelineEvents(req.app.locals.db, req.campaign.id, req.validQuery));
+};
+
+// @route   POST /api/staff/campaigns/:id/transition
+// @access  Staff
+export const transitionCampaign = async (req, res) => {
+    const { app, campaign, user, body } = req;
+    sendData(res, await applyStaffTransition(app.locals, campaign.id, user.id, body));
+};
+
+// @route   POST /api/staff/campaigns/:id/notes
+// @access  Staff
+export const createTimelineNote = async (req, res) => {
+    const note = await req.app.locals.db.transaction((trx) =>
+        addTimelineNote(trx, req.campaign.id, { text: req.body.text, authorId: req.user.id }),
+    );
+    sendCreated(res, note);
+};

@@ -1,0 +1,83 @@
+import { selectPage } from "./paging.js";
+import { buildContainsPattern } from "./search.js";
+
+const CARD_COLUMNS = [
+    "id",
+    "reference",
+    "title",
+    "artist_name",
+    "release_name",
+    "destination",
+    "status",
+    "stopped_by_request",
+    "total_cents",
+    "refund_owed_cents",
+    "updated_at",
+];
+
+// Artists receive every one of these, so staff-only columns such as assignee_id are absent.
+const CAMPAIGN_COLUMNS = [
+    ...CARD_COLUMNS,
+    "user_id",
+    "brief_version",
+    "content_url",
+    "goal",
+    "package_id",
+    "package_name",
+    "duration_days",
+    "countries",
+    "audience_notes",
+    "preferred_start_date",
+    "ad_text",
+    "clip_urls",
+    "ad_budget_cents",
+    "fee_cents",
+    "currency",
+    "refunded_cents",
+    "charged_back_cents",
+    "work_started",
+    "started_at",
+    "status_changed_at",
+    "created_at",
+];
+
+const NEWEST_UPDATE_FIRST = {
+    direction: "desc",
+    columns: { updated_at: "timestamptz", id: "uuid" },
+};
+
+/** Returns undefined if the reference, or the user's idempotency key, is already in use. */
+export const insertCampaign = async (db, fields) => {
+    const [campaign] = await db("campaigns").insert(fields, CAMPAIGN_COLUMNS).onConflict().ignore();
+    return campaign;
+};
+
+export const findCampaign = (db, id) => db("campaigns").where({ id }).first(CAMPAIGN_COLUMNS);
+
+export const findCampaignByIdempotencyKey = (db, userId, idempotencyKey) =>
+    db("campaigns")
+        .where({ user_id: userId, idempotency_key: idempotencyKey })
+        .first(CAMPAIGN_COLUMNS);
+
+/** Every transaction that changes a campaign or its records takes this lock first. */
+export const lockCampaign = (trx, id) =>
+    trx("campaigns").where({ id }).forNoKeyUpdate().first(CAMPAIGN_COLUMNS);
+
+export const updateCampaign = async (db, id, changes) => {
+    const [campaign] = await db("campaigns")
+        .where({ id })
+        .update({ ...changes, updated_at: db.raw("clock_timestamp()") }, CAMPAIGN_COLUMNS);
+    return campaign;
+};
+
+export const listCampaignCards = (db, ownerId, { status, q, ...page }) => {
+    const query = db("campaigns").select(CARD_COLUMNS);
+    if (ownerId) query.where({ user_id: ownerId });
+    if (status) query.where({ status });
+    if (q) {
+        query.whereRaw("concat_ws(' ', title, artist_name, release_name, reference) ilike ?", [
+            buildContainsPattern(q),
+        ]);
+    }
+    return selectPage(query, NEWEST_UPDATE_FIRST, page);
+};

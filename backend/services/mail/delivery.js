@@ -1,0 +1,34 @@
+import { findBusinessDetails } from "../../models/businessDetails.js";
+import { findUser } from "../../models/users.js";
+import { renderHtml, renderText } from "./template.js";
+
+/**
+ * Sends one mail as text and HTML. Call it only from a job, so that a failure is retried.
+ * `mail` is `{ subject, paragraphs, code?, link?: { label, path }, attachments? }`.
+ */
+export const sendMail = async ({ db, mailer, settings }, address, mail) => {
+    const business = await findBusinessDetails(db);
+    const link = mail.link && { ...mail.link, url: settings.PUBLIC_URL + mail.link.path };
+    const content = { ...mail, link, business };
+    await mailer.sendMail({
+        from: { name: business.name, address: settings.MAIL_FROM },
+        replyTo: business.support_email,
+        to: address,
+        subject: mail.subject,
+        text: renderText(content),
+        html: renderHtml(content),
+        attachments: mail.attachments,
+    });
+};
+
+/**
+ * Sends `mail` to a user whose address is confirmed. A mail about money sets `isEssential`, which
+ * sends it even when the user has turned optional notices off.
+ */
+export const sendNotice = async (context, userId, { isEssential = false, ...mail }) => {
+    const user = await findUser(context.db, userId);
+    const isReachable = user.email && user.email_confirmed_at && !user.deactivated_at;
+    if (isReachable && (isEssential || user.notices_enabled)) {
+        await sendMail(context, user.email, mail);
+    }
+};

@@ -1,0 +1,43 @@
+import { min } from "date-fns/min";
+import { subMinutes } from "date-fns/subMinutes";
+import { listOpenPaymentIds } from "../../models/payments.js";
+import { findSweepCheckpoint, updateSweepCheckpoint } from "../../models/sweepCheckpoint.js";
+import { closeAttempt } from "./attempts.js";
+import { applyProcessorEvent } from "./events.js";
+
+// Covers clock skew, and events that the processor lists some time after it creates them.
+const OVERLAP_MINUTES = 15;
+const ATTEMPT_TIMEOUT_MINUTES = 60;
+
+const applyMissedEvents = async (context) => {
+    const { db, logger, processor } = context;
+    const startTime = subMinutes(await findSweepCheckpoint(db), OVERLAP_MINUTES);
+    let sweptUntil = new Date();
+    for await (const event of processor.listEventsSince(startTime)) {
+        try {
+            await applyProcessorEvent(context, event);
+        } catch ({ stack }) {
+            // One failing event must not block the others. The next sweep lists it again.
+            logger.error({ event_id: event.id, stack }, "processor event failed");
+            sweptUntil = min([sweptUntil, event.createdAt]);
+        }
+    }
+    await updateSweepCheckpoint(db, sweptUntil);
+};
+
+const closeStaleAttempts = async (context) => {
+    const attemptedBefore = subMinutes(new Date(), ATTEMPT_TIMEOUT_MINUTES);
+    for (const paymentId of await listOpenPaymentIds(context.db, attemptedBefore)) {
+        await closeAttempt(context, paymentId).catch(({ stack }) =>
+            context.logger.error(
+                { payment_id: paymentId, stack },
+                "closing a stale attempt failed",
+            ),
+        );
+    }
+};
+
+export const sweepPayments = async (context) => {
+    await applyMissedEvents(context);
+    await closeStaleAttempts(context);
+};
