@@ -1,0 +1,5 @@
+import App from "@cuebrief/frontend/App";
+import { registerRootComponent } from "expo";
+import FakePaymentSheet from "./FakePaymentSheet";
+
+registerRootComponent(() => <App PaymentSheet={FakePaymentSheet} />);

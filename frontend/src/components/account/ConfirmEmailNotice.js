@@ -1,0 +1,3 @@
+const ConfirmEmailNotice = () => null;
+
+export default ConfirmEmailNotice;

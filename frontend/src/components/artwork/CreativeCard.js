@@ -1,0 +1,3 @@
+const CreativeCard = () => null;
+
+export default CreativeCard;

@@ -1,0 +1,24 @@
+import { Text } from "react-native-paper";
+import SubmitDialog from "./SubmitDialog";
+
+/** Asks before running `mutation`, and closes once it succeeds. */
+const ConfirmDialog = ({ message, mutation, onClose, ...dialogProps }) => {
+    const closeDialog = () => {
+        mutation.reset();
+        onClose();
+    };
+
+    return (
+        <SubmitDialog
+            isBusy={mutation.isPending}
+            error={mutation.error}
+            onSubmit={() => mutation.mutate(undefined, { onSuccess: closeDialog })}
+            onClose={closeDialog}
+            {...dialogProps}
+        >
+            <Text variant="bodyMedium">{message}</Text>
+        </SubmitDialog>
+    );
+};
+
+export default ConfirmDialog;

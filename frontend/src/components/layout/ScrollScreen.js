@@ -1,0 +1,36 @@
+import { RefreshControl, ScrollView, StyleSheet } from "react-native";
+import { useRefresh } from "../../hooks/useRefresh";
+import { sharedStyles } from "../../theme/sharedStyles";
+import { sizes } from "../../theme/tokens";
+import Screen from "./Screen";
+
+/** A Screen whose content scrolls in one centred column. `isWide` makes room for Columns. */
+const ScrollScreen = ({ isWide = false, scrollRef, children, ...screenProps }) => {
+    const refreshProps = useRefresh();
+
+    return (
+        <Screen {...screenProps}>
+            <ScrollView
+                ref={scrollRef}
+                // Lets a keyboard scroll a screen that has no controls.
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                refreshControl={screenProps.query && <RefreshControl {...refreshProps} />}
+                contentContainerStyle={[
+                    sharedStyles.contentColumn,
+                    styles.content,
+                    isWide && styles.wide,
+                ]}
+            >
+                {children}
+            </ScrollView>
+        </Screen>
+    );
+};
+
+export default ScrollScreen;
+
+const styles = StyleSheet.create({
+    content: { flexGrow: 1 },
+    wide: { maxWidth: sizes.wideContentWidth },
+});

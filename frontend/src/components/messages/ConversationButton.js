@@ -1,0 +1,3 @@
+const ConversationButton = () => null;
+
+export default ConversationButton;

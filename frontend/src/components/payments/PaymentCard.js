@@ -1,0 +1,3 @@
+const PaymentCard = () => null;
+
+export default PaymentCard;

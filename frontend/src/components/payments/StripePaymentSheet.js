@@ -1,0 +1,3 @@
+const StripePaymentSheet = () => null;
+
+export default StripePaymentSheet;

@@ -1,0 +1,3 @@
+const UnpaidActions = () => null;
+
+export default UnpaidActions;

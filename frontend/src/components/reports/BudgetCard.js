@@ -1,0 +1,3 @@
+const BudgetCard = () => null;
+
+export default BudgetCard;

@@ -1,0 +1,3 @@
+const ReportsCard = () => null;
+
+export default ReportsCard;

@@ -1,0 +1,3 @@
+const RequestsCard = () => null;
+
+export default RequestsCard;

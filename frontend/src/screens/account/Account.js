@@ -1,0 +1,3 @@
+const Account = () => null;
+
+export default Account;

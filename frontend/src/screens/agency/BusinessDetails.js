@@ -1,0 +1,3 @@
+const BusinessDetails = () => null;
+
+export default BusinessDetails;

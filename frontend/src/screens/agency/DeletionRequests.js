@@ -1,0 +1,3 @@
+const DeletionRequests = () => null;
+
+export default DeletionRequests;

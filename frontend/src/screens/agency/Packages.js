@@ -1,0 +1,3 @@
+const Packages = () => null;
+
+export default Packages;

@@ -1,0 +1,3 @@
+const AcceptInvitation = () => null;
+
+export default AcceptInvitation;

@@ -1,0 +1,3 @@
+const PasswordReset = () => null;
+
+export default PasswordReset;

@@ -1,0 +1,3 @@
+const EditCampaign = () => null;
+
+export default EditCampaign;

@@ -1,0 +1,3 @@
+const NewCampaign = () => null;
+
+export default NewCampaign;

@@ -1,0 +1,3 @@
+const Terms = () => null;
+
+export default Terms;

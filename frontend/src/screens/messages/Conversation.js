@@ -1,0 +1,3 @@
+const Conversation = () => null;
+
+export default Conversation;

@@ -1,0 +1,3 @@
+const SavedReplies = () => null;
+
+export default SavedReplies;

@@ -1,0 +1,3 @@
+const Billing = () => null;
+
+export default Billing;

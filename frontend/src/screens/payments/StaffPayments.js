@@ -1,0 +1,3 @@
+const StaffPayments = () => null;
+
+export default StaffPayments;

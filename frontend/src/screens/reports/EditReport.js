@@ -1,0 +1,3 @@
+const EditReport = () => null;
+
+export default EditReport;

@@ -1,0 +1,3 @@
+const NewReport = () => null;
+
+export default NewReport;

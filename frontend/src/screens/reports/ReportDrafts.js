@@ -1,0 +1,3 @@
+const ReportDrafts = () => null;
+
+export default ReportDrafts;

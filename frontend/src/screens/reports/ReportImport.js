@@ -1,0 +1,3 @@
+const ReportImport = () => null;
+
+export default ReportImport;

@@ -1,0 +1,3 @@
+const ReportView = () => null;
+
+export default ReportView;

@@ -1,0 +1,3 @@
+const StaffCampaign = () => null;
+
+export default StaffCampaign;

@@ -1,0 +1,7 @@
+import { fonts } from "./tokens";
+
+export const FONT_FILES = {
+    [fonts.regular]: require("@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf"),
+    [fonts.semibold]: require("@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf"),
+    MaterialDesignIcons: require("@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf"),
+};

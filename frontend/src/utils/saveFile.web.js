@@ -1,0 +1,8 @@
+// Safari reads the object URL after the click returns.
+const REVOKE_DELAY_MS = 60_000;
+
+export const saveFile = async ({ bytes, fileName, mimeType }) => {
+    const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+    Object.assign(document.createElement("a"), { href, download: fileName }).click();
+    setTimeout(() => URL.revokeObjectURL(href), REVOKE_DELAY_MS);
+};
