@@ -1,0 +1,15 @@
+import AxeBuilder from "@axe-core/playwright";
+import { expect } from "@playwright/test";
+
+const WCAG_AA_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
+
+export const expectAccessible = async (page) => {
+    const { violations } = await new AxeBuilder({ page })
+        .withTags(WCAG_AA_TAGS)
+        .setLegacyMode()
+        .analyze();
+    const summaries = violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html }) => `${id}: ${html}`),
+    );
+    expect(summaries).toEqual([]);
+};
