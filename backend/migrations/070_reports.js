@@ -13,7 +13,7 @@ export const up = (db) =>
             notes text not null default '',
             status text not null default 'draft' check (status in ('draft', 'published')),
             source text not null default 'typed' check (source in ('typed', 'imported')),
-            platform ad_platform,
+            platform ad_platform not null,
             -- In US cents. Null if the report states no spend.
             spend_cents integer check (spend_cents >= 0),
             -- Set if the imported file was not in dollars. original_spend is in major units.
