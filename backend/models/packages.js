@@ -1,4 +1,28 @@
+import { selectPage } from "./paging.js";
+
+const CATALOGUE_ORDER = {
+    direction: "asc",
+    columns: { destination: "text", ad_budget_cents: "bigint", id: "text" },
+};
+
+export const insertPackage = async (db, fields) => {
+    const [adPackage] = await db("packages").insert(fields, "*");
+    return adPackage;
+};
+
 export const findPackage = (db, id) => db("packages").where({ id }).first();
 
 export const listActivePackages = (db) =>
-    db("packages").where({ active: true }).orderBy(["destination", "ad_budget_cents", "id"]);
+    db("packages").where({ active: true }).orderBy(Object.keys(CATALOGUE_ORDER.columns));
+
+export const listPackages = (db, { destination, ...page }) => {
+    const query = db("packages");
+    if (destination) query.where({ destination });
+    return selectPage(query, CATALOGUE_ORDER, page);
+};
+
+/** Campaigns hold their own copy of a package's name and price, so none of them changes. */
+export const updatePackage = async (db, id, changes) => {
+    const [adPackage] = await db("packages").where({ id }).update(changes, "*");
+    return adPackage;
+};

@@ -1,3 +1,4 @@
+import { businessDetailsSchema } from "@cuebrief/domain/schemas/agency";
 import * as business from "../controllers/business.js";
 
 export default [
@@ -7,5 +8,13 @@ export default [
         summary: "Get the agency's public details",
         access: "public",
         handler: business.getBusinessDetails,
+    },
+    {
+        method: "put",
+        path: "/admin/business",
+        summary: "Replace the agency's public details",
+        access: "admin",
+        body: businessDetailsSchema,
+        handler: business.editBusinessDetails,
     },
 ];
