@@ -1,1 +1,62 @@
-export {};
+import { buildScreenPath } from "@cuebrief/domain/screenPaths";
+import { lockCampaign } from "../models/campaigns.js";
+import { closeBurst, findAssigneeId, findConversation } from "../models/conversations.js";
+import { enqueueJob } from "../models/jobs.js";
+import { listBurstMessages } from "../models/messages.js";
+import { listActiveStaff } from "../models/users.js";
+import { sendNotice } from "../services/mail/delivery.js";
+
+const MAX_QUOTE_COUNT = 5;
+
+/** Returns the assignee's id, or the whole team's ids if the campaign has no active assignee. */
+const listResponderIds = async (db, campaignId) => {
+    const assigneeId = await findAssigneeId(db, campaignId);
+    const staffIds = (await listActiveStaff(db)).map(({ id }) => id);
+    return staffIds.includes(assigneeId) ? [assigneeId] : staffIds;
+};
+
+const describeBurst = ({ campaign_title, reference, owner_name }, readerRole) =>
+    readerRole === "artist"
+        ? {
+              subject: `The team wrote to you about “${campaign_title}”`,
+              introduction: `There's something new in your conversation about “${campaign_title}” (${reference}).`,
+          }
+        : {
+              subject: `Needs a reply: “${campaign_title}” (${reference})`,
+              introduction: `${owner_name} is waiting for a reply about “${campaign_title}”.`,
+          };
+
+/**
+ * Closes `burst` and enqueues one mail job per recipient, so that a retry repeats nobody else's
+ * mail. Does nothing if a read or a reply has already closed it.
+ */
+export const announceBurst = ({ db }, burst) =>
+    db.transaction(async (trx) => {
+        const campaign = await lockCampaign(trx, burst.campaignId);
+        const wasOpen = await closeBurst(trx, burst);
+        if (!wasOpen) return;
+
+        const userIds =
+            burst.readerRole === "artist"
+                ? [campaign.user_id]
+                : await listResponderIds(trx, campaign.id);
+        for (const userId of userIds) await enqueueJob(trx, "sendBurstNotice", { burst, userId });
+    });
+
+export const sendBurstNotice = async (context, { burst, userId }) => {
+    const { campaignId, readerRole } = burst;
+    // The extra row tells whether more messages follow the quoted ones.
+    const messages = await listBurstMessages(context.db, burst, MAX_QUOTE_COUNT + 1);
+    if (messages.length === 0) return;
+
+    const conversation = await findConversation(context.db, campaignId, { role: readerRole });
+    const { subject, introduction } = describeBurst(conversation, readerRole);
+    const quotes = messages.map(({ sender_name, body }, index) =>
+        index < MAX_QUOTE_COUNT ? `${sender_name}:\n“${body}”` : "More messages follow in the app.",
+    );
+    await sendNotice(context, userId, {
+        subject,
+        paragraphs: [introduction, ...quotes],
+        link: { label: "Read and reply", path: buildScreenPath("Conversation", campaignId) },
+    });
+};
