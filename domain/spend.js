@@ -1,16 +1,15 @@
-// Decides which of a campaign's reports count in totals. A measure is "spend_cents" or a figure id.
+// Decides which of a campaign's reports count in its totals.
 import { countDaysBetween, formatPeriod } from "./dates.js";
-import { AD_PLATFORM_LABELS, readFigures } from "./figures.js";
+import { AD_PLATFORM_LABELS, RESULT_FIGURE_IDS, SUMMABLE_FIGURE_IDS } from "./figures.js";
+import { hasMeasure, readMeasures, SPEND, SUMMABLE_MEASURES } from "./measures.js";
 
-const SPEND = "spend_cents";
+export const UNPAID_STATUSES = ["awaiting_payment", "cancelled"];
 
 const isOverlapping = (a, b) =>
     a.platform === b.platform && a.period_start <= b.period_end && b.period_start <= a.period_end;
 
 const containsPeriod = (outer, inner) =>
     outer.period_start <= inner.period_start && inner.period_end <= outer.period_end;
-
-const hasMeasure = (report, measure) => Number.isFinite(report[measure]);
 
 const comparePrecedence = (a, b) =>
     b.dayCount - a.dayCount ||
@@ -19,13 +18,13 @@ const comparePrecedence = (a, b) =>
     new Date(b.created_at) - new Date(a.created_at) ||
     a.id.localeCompare(b.id);
 
-/** Returns the published reports with their figures as keys: longest period first, then latest. */
+/** Returns the published reports with their measures as keys: longest period first, then latest. */
 const rankPublishedReports = (reports) =>
     reports
         .filter(({ status }) => status === "published")
         .map((report) => ({
             ...report,
-            ...readFigures(report.metrics),
+            ...readMeasures(report),
             dayCount: countDaysBetween(report.period_start, report.period_end),
         }))
         .sort(comparePrecedence);
@@ -67,13 +66,51 @@ export const summarizeBudget = (campaign, reports) => {
     };
 };
 
-/** Returns why `report` cannot be published beside its campaign's `reports`, or null if it can. */
-export const findOverlapError = (report, reports) => {
+/** Totals a campaign's reports. A figure that no report states is absent from `figures`. */
+export const calculateTotals = (campaign, reports) => {
+    const rankedReports = rankPublishedReports(reports);
+    const calculateTotal = (measure) =>
+        sumMeasure(selectCountedReports(rankedReports, measure), measure);
+    const figureEntries = SUMMABLE_FIGURE_IDS.map((id) => [id, calculateTotal(id)]);
+
+    // Spend without its results, or results without their spend, would distort the cost per result.
+    const resultId = RESULT_FIGURE_IDS[campaign.goal];
+    const costedReports = selectCountedReports(rankedReports, SPEND, resultId);
+    return {
+        spent_cents: calculateTotal(SPEND),
+        figures: Object.fromEntries(figureEntries.filter(([, total]) => total !== null)),
+        result_spend_cents: sumMeasure(costedReports, SPEND),
+        result_count: sumMeasure(costedReports, resultId),
+    };
+};
+
+/** Maps the id of each replaced report to `{ id, title, measures }` of the report that counts. */
+export const findReplacements = (reports) => {
+    const rankedReports = rankPublishedReports(reports);
+    const replacements = new Map();
+    for (const measure of SUMMABLE_MEASURES) {
+        const countedReports = selectCountedReports(rankedReports, measure);
+        for (const report of rankedReports) {
+            if (!hasMeasure(report, measure) || countedReports.includes(report)) continue;
+            const { id, title } = countedReports.find((other) => isOverlapping(other, report));
+            const replacement = replacements.get(report.id) ?? { id, title, measures: [] };
+            if (replacement.id === id) replacement.measures.push(measure);
+            replacements.set(report.id, replacement);
+        }
+    }
+    return replacements;
+};
+
+/** Returns why `report` cannot be published beside the `reports` of `campaign`, or null if it can. */
+export const findPublishError = (campaign, report, reports) => {
+    if (!hasMeasure(report, SPEND)) return null;
+    if (UNPAID_STATUSES.includes(campaign.status)) {
+        return "The campaign hasn't been paid for, so it has no budget to spend.";
+    }
     const conflict = reports.find(
         (other) =>
             other.status === "published" &&
             other.id !== report.id &&
-            hasMeasure(report, SPEND) &&
             hasMeasure(other, SPEND) &&
             isOverlapping(report, other) &&
             !containsPeriod(report, other) &&

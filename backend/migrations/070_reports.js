@@ -28,11 +28,25 @@ export const up = (db) =>
             created_at timestamptz(3) not null default clock_timestamp(),
             published_at timestamptz(3),
             corrected_at timestamptz(3),
+            correction_note text not null default '',
             unique (campaign_id, import_fingerprint),
             constraint published_at_matches_status
                 check ((published_at is not null) = (status = 'published'))
         );
-        create index on reports (campaign_id, published_at);
+        create index on reports (campaign_id, period_end, created_at, id);
+        create index on reports (created_at, id) where status = 'draft';
+
+        -- Derived from a campaign's published reports by calculateTotals, in the transaction that
+        -- publishes or corrects one, so that Overview reads one row for each campaign.
+        create table report_totals (
+            campaign_id uuid primary key references campaigns on delete cascade,
+            spent_cents bigint,
+            -- { views: 12400, … }, keyed by figure id.
+            figures jsonb not null,
+            -- The terms of cost per result, from the reports that state both.
+            result_spend_cents bigint,
+            result_count numeric
+        );
     `);
 
-export const down = (db) => db.raw("drop table reports; drop domain ad_platform");
+export const down = (db) => db.raw("drop table report_totals, reports; drop domain ad_platform");

@@ -1,3 +1,5 @@
+import { selectPage } from "./paging.js";
+
 const JSON_COLUMNS = ["metrics", "by_day", "by_region"];
 // Keeps one statement under PostgreSQL's limit of 65,535 bound values.
 const INSERT_BATCH_SIZE = 1_000;
@@ -20,7 +22,32 @@ const SUMMARY_COLUMNS = [
     "created_at",
     "published_at",
     "corrected_at",
+    "correction_note",
 ].map((column) => `reports.${column}`);
+
+const CAMPAIGN_OBJECT_SQL = `json_build_object(
+    'id', campaigns.id, 'reference', reference, 'title', campaigns.title, 'goal', goal,
+    'destination', destination, 'artist_name', artist_name, 'release_name', release_name,
+    'status', campaigns.status
+) as campaign`;
+
+const LATEST_PERIOD_FIRST = {
+    direction: "desc",
+    columns: { period_end: "date", "reports.created_at": "timestamptz", "reports.id": "uuid" },
+};
+
+const NEWEST_FIRST = {
+    direction: "desc",
+    columns: { "reports.created_at": "timestamptz", "reports.id": "uuid" },
+};
+
+const selectReports = (db) =>
+    db("reports")
+        .join("campaigns", "campaigns.id", "campaign_id")
+        .select(...SUMMARY_COLUMNS, "user_id", db.raw(CAMPAIGN_OBJECT_SQL));
+
+const selectVisibleReports = (db, user) =>
+    selectReports(db).where(user.role === "staff" ? {} : { "reports.status": "published" });
 
 // pg would send a JavaScript array as a PostgreSQL array, not as JSON.
 const serializeFields = (fields) =>
@@ -44,8 +71,29 @@ export const insertReports = async (db, rows) => {
     return reports;
 };
 
+/** Returns the report with its breakdowns. A draft is found only for staff. */
+export const findReport = (db, id, user) =>
+    selectVisibleReports(db, user).where({ "reports.id": id }).first("by_day", "by_region");
+
+/** Oldest first. */
+export const listReportsByIds = (db, ids) =>
+    selectReports(db).whereIn("reports.id", ids).orderBy("reports.created_at");
+
+export const listCampaignReports = (db, campaignId, user, page) => {
+    const query = selectVisibleReports(db, user).where({ campaign_id: campaignId });
+    return selectPage(query, LATEST_PERIOD_FIRST, page);
+};
+
+export const listDraftReports = (db, page) =>
+    selectPage(selectReports(db).where({ "reports.status": "draft" }), NEWEST_FIRST, page);
+
 export const listPublishedReports = (db, campaignIds) =>
     db("reports")
         .whereIn("campaign_id", campaignIds)
         .where({ status: "published" })
         .select(SUMMARY_COLUMNS);
+
+export const updateReports = (db, ids, changes) =>
+    db("reports").whereIn("id", ids).update(serializeFields(changes));
+
+export const deleteReport = (db, id) => db("reports").where({ id }).delete();

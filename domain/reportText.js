@@ -1,0 +1,116 @@
+// What a report says. Report View and the PDF both draw from here, so that they agree.
+import { formatDate } from "./dates.js";
+import { AD_PLATFORM_LABELS, FIGURES, findFigureId, RESULT_FIGURE_IDS } from "./figures.js";
+import {
+    formatMeasure,
+    formatUnitCost,
+    getMeasureLabel,
+    hasMeasure,
+    readMeasures,
+    SPEND,
+} from "./measures.js";
+
+export const RESULTS_DISCLAIMER =
+    "Results depend on the content, the audience and the platform. Views, followers, streams " +
+    "and earnings are not guaranteed. Reports are published by the team and are not live feeds.";
+
+const metricFormat = new Intl.NumberFormat("en-US", { maximumFractionDigits: 6 });
+const percentFormat = new Intl.NumberFormat("en-US", { maximumSignificantDigits: 2 });
+
+export const formatPercent = (fraction) => `${percentFormat.format(fraction * 100)}%`;
+
+// Each divides a measure by impressions.
+const RATES = [
+    {
+        measure: "views",
+        label: "View rate",
+        hint: "The share of impressions that became views.",
+        formatRate: formatPercent,
+    },
+    {
+        measure: "clicks",
+        label: "Click rate",
+        hint: "The share of impressions that became link clicks.",
+        formatRate: formatPercent,
+    },
+    {
+        measure: SPEND,
+        label: "Cost per 1,000 impressions",
+        hint: "What it cost to show your ad a thousand times.",
+        formatRate: (cents) => formatUnitCost(cents * 1_000),
+    },
+];
+
+const formatMetricValue = ({ value, unit }) => {
+    const number = metricFormat.format(value);
+    if (unit === "%") return `${number}%`;
+    if (unit === "$") return `$${number}`;
+    return unit ? `${number} ${unit}` : number;
+};
+
+export const getCostLabel = (figureId) => `Cost per ${FIGURES[figureId].noun}`;
+
+/** Returns `{ label, value }` for the goal's result, the spend and their ratio, where stated. */
+export const listHighlights = (report) => {
+    const measures = readMeasures(report);
+    const resultId = RESULT_FIGURE_IDS[report.campaign.goal];
+    const highlights = [resultId, SPEND]
+        .filter((measure) => hasMeasure(measures, measure))
+        .map((measure) => ({
+            label: getMeasureLabel(measure),
+            value: formatMeasure(measure, measures[measure]),
+        }));
+    if (hasMeasure(measures, SPEND) && measures[resultId] > 0) {
+        const value = formatUnitCost(measures[SPEND] / measures[resultId]);
+        highlights.push({ label: getCostLabel(resultId), value });
+    }
+    return highlights;
+};
+
+/** Returns `{ label, value, hint? }` for each metric, then for the rates computed from them. */
+export const listMetricRows = (report) => {
+    const measures = readMeasures(report);
+    const metricRows = report.metrics.map((metric) => ({
+        label: metric.label,
+        value: formatMetricValue(metric),
+        hint: FIGURES[findFigureId(metric)]?.explanation,
+    }));
+    const typedLabels = report.metrics.map(({ label }) => label.toLowerCase());
+    const rateRows = RATES.filter(
+        ({ measure, label }) =>
+            measures.impressions > 0 &&
+            hasMeasure(measures, measure) &&
+            !typedLabels.includes(label.toLowerCase()),
+    ).map(({ measure, label, hint, formatRate }) => ({
+        label,
+        value: formatRate(measures[measure] / measures.impressions),
+        hint,
+    }));
+    return [...metricRows, ...rateRows];
+};
+
+export const describeSource = ({ source, platform, original_currency, original_spend }) => {
+    const platformLabel = AD_PLATFORM_LABELS[platform];
+    if (source === "typed") return "The team typed these figures.";
+    const origin = `The team imported these figures from a ${platformLabel} export.`;
+    if (!original_currency || original_spend === null) return origin;
+    const format = new Intl.NumberFormat("en-US", {
+        style: "currency",
+        currency: original_currency,
+    });
+    return `${origin} Its spend, ${format.format(original_spend)}, was converted to US dollars.`;
+};
+
+export const describeCorrection = ({ corrected_at, correction_note }) =>
+    `The team corrected this report on ${formatDate(corrected_at)}. ${correction_note}`.trim();
+
+export const describeReplacement = ({ title, measures }) => {
+    const labels = measures.map((measure) => getMeasureLabel(measure).toLowerCase());
+    return (
+        `“${title}” also covers days in this report. So that nothing counts twice, ` +
+        `totals use its figures instead for: ${labels.join(", ")}.`
+    );
+};
+
+export const buildReportFileName = ({ campaign, period_start, period_end }) =>
+    `report-${campaign.reference}-${period_start}-to-${period_end}.pdf`;

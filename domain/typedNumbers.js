@@ -1,0 +1,20 @@
+const EXPONENTS_BY_SUFFIX = { k: 3, m: 6 };
+
+// Each captures the integer part and the decimals. US notation comes first, so "1,234" is 1234.
+const NUMBER_PATTERNS = [
+    /^(\d*|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d+))?$/,
+    /^(\d+|[1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d+))?$/,
+];
+
+/** Parses "12,400", "12 400", "12.4k", "1.234.567" or "3,5". Returns null for anything else. */
+export const parseTypedNumber = (text) => {
+    const parts = /^([+-]?)([\d.,]+)([km]?)$/.exec(text.replace(/\s/g, "").toLowerCase());
+    if (!parts) return null;
+    const [, sign, digits, suffix] = parts;
+    const match = NUMBER_PATTERNS.map((pattern) => pattern.exec(digits)).find(Boolean);
+    if (!match) return null;
+    const [, integerPart, decimals = "0"] = match;
+    // Scientific notation is exact where multiplying is not: 1.005 * 1000 is 1004.999….
+    const exponent = EXPONENTS_BY_SUFFIX[suffix] ?? 0;
+    return Number(`${sign}${integerPart.replace(/\D/g, "")}.${decimals}e${exponent}`);
+};
