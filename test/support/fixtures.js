@@ -7,6 +7,7 @@ export const LAPTOP_VIEWPORT = { width: 1_280, height: 800 };
 const EXPECTED_LOG_PREFIXES = [
     // Chromium logs every 4xx, 5xx and failed request, which many tests cause on purpose.
     "Failed to load resource",
+    "Service Worker registration blocked by Playwright",
     // React Native Paper's Button requests the native driver on the web too, and has no option.
     "Animated: `useNativeDriver` is not supported",
 ];
@@ -37,6 +38,8 @@ export const test = baseTest.extend({
         await provide(async (client, path = "/", contextOptions = {}) => {
             const context = await browser.newContext({
                 baseURL: server.url,
+                // page.route cannot intercept requests while a service worker controls the page.
+                serviceWorkers: "block",
                 storageState: client.token && buildSignedInState(server.url, client),
                 ...contextOptions,
             });

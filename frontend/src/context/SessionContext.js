@@ -7,10 +7,10 @@ const SESSION_KEY = "session";
 
 const SessionContext = createContext(null);
 
-const forgetSession = () => {
-    setCredentials(null);
-    return secureStorage.removeItem(SESSION_KEY);
-};
+const storeSession = ({ token, user }) =>
+    token
+        ? secureStorage.setItem(SESSION_KEY, JSON.stringify({ token, user }))
+        : secureStorage.removeItem(SESSION_KEY);
 
 // The keystore can become unreadable, for example after a restore to another phone.
 const loadSession = () =>
@@ -26,7 +26,8 @@ export const SessionProvider = ({ children }) => {
     const openSession = useCallback(({ token, user }) => {
         const storage = createAccountStorage(user.id);
         const expireSession = async () => {
-            await Promise.all([forgetSession(), storage.close(CACHE_KEY)]);
+            setCredentials(null);
+            await storage.close(CACHE_KEY);
             setSession({ expiredUser: user });
         };
         setCredentials({ token, onExpired: expireSession });
@@ -38,9 +39,7 @@ export const SessionProvider = ({ children }) => {
     }, [openSession]);
 
     useEffect(() => {
-        if (!session?.token) return;
-        const { token, user } = session;
-        secureStorage.setItem(SESSION_KEY, JSON.stringify({ token, user }));
+        if (session) storeSession(session);
     }, [session]);
 
     const updateUser = useCallback((user) => {
@@ -51,7 +50,8 @@ export const SessionProvider = ({ children }) => {
         const signOut = async () => {
             // Signing out must work offline too. The token is then forgotten here and expires later.
             api.post("/auth/signout").catch(() => {});
-            await Promise.all([forgetSession(), session.storage.close()]);
+            setCredentials(null);
+            await session.storage.close();
             setSession({});
         };
         const isStaff = session?.user?.role === "staff";

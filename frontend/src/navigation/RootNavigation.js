@@ -4,6 +4,7 @@ import { useMemo } from "react";
 import QueryProvider from "../context/QueryProvider";
 import { useSession } from "../context/SessionContext";
 import { navigationTheme } from "../theme/libraryThemes";
+import { enableOfflineStart } from "../utils/offlineStart";
 import { buildLinking } from "./linking";
 import RootStack from "./RootStack";
 import { useReturnLocation } from "./useReturnLocation";
@@ -21,6 +22,7 @@ const RootNavigation = () => {
     const handleReady = () => {
         recordLocation(navigationRef.getRootState());
         SplashScreen.hide();
+        enableOfflineStart();
     };
 
     // The key discards every screen and cached response when the session changes.

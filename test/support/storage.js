@@ -1,0 +1,1 @@
+export const readDeviceStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
