@@ -38,9 +38,9 @@ export const startServer = async (context, { webDirectory } = {}) => {
     logger.info({ port: httpServer.port }, "server started");
 
     const stop = async () => {
+        logger.info("server stopping");
         await Promise.all([httpServer.stop(), worker.stop()]);
         await db.destroy();
-        logger.info("server stopped");
     };
     return { port: httpServer.port, stop };
 };
