@@ -1,4 +1,6 @@
-import { authenticateUser, registerArtist } from "../services/auth.js";
+import { authenticateUser, registerArtist, resetPassword } from "../services/auth.js";
+import { enqueueCodeMail } from "../services/codes.js";
+import { joinTeam } from "../services/invitations.js";
 import { endSession } from "../services/sessions.js";
 import { sendCreated, sendData } from "./envelope.js";
 
@@ -11,7 +13,7 @@ export const signUp = async (req, res) => {
 // @route   POST /api/auth/signin
 // @access  Public
 export const signIn = async (req, res) => {
-    sendData(res, await authenticateUser(req.app.locals, req.body));
+    sendData(res, await authenticateUser(req.app.locals, { ...req.body, ip: req.ip }));
 };
 
 // @route   POST /api/auth/signout
@@ -19,4 +21,23 @@ export const signIn = async (req, res) => {
 export const signOut = async (req, res) => {
     await endSession(req.app.locals, req.token);
     sendData(res);
+};
+
+// @route   POST /api/auth/reset
+// @access  Public
+export const requestReset = async (req, res) => {
+    await enqueueCodeMail(req.app.locals.db, { email: req.body.email, purpose: "reset" });
+    sendData(res);
+};
+
+// @route   POST /api/auth/reset/confirm
+// @access  Public
+export const confirmReset = async (req, res) => {
+    sendData(res, await resetPassword(req.app.locals, req.body));
+};
+
+// @route   POST /api/auth/invitation/accept
+// @access  Public
+export const acceptInvitation = async (req, res) => {
+    sendData(res, await joinTeam(req.app.locals, req.body));
 };

@@ -1,5 +1,9 @@
+import { deleteExpiredCodes } from "../models/mailedCodes.js";
+import { deleteExpiredRateLimits } from "../models/rateLimits.js";
 import { deleteExpiredSessions } from "../models/sessions.js";
 
 export const deleteExpiredRecords = async ({ db }) => {
     await deleteExpiredSessions(db);
+    await deleteExpiredCodes(db);
+    await deleteExpiredRateLimits(db);
 };

@@ -21,6 +21,9 @@ export const up = (db) =>
                 num_nonnulls(email, password_hash) = case when deleted_at is null then 2 else 0 end
             )
         );
+        create index on users (display_name, id) where role = 'staff';
+        create index on users (deletion_requested_at, id) where deletion_requested_at is not null;
+        create index on users (deleted_at) where deleted_at is not null;
 
         create table sessions (
             token_hash text primary key,
@@ -28,6 +31,36 @@ export const up = (db) =>
             expires_at timestamptz(3) not null
         );
         create index on sessions (user_id);
+
+        -- A code proves control of an address, so it belongs to the address and not to a user.
+        create table mailed_codes (
+            email text not null,
+            purpose text not null check (purpose in ('reset', 'confirmation', 'invitation')),
+            code_hash text not null,
+            remaining_attempts integer not null check (remaining_attempts >= 0),
+            expires_at timestamptz(3) not null,
+            primary key (email, purpose)
+        );
+
+        create table invitations (
+            id uuid primary key default gen_random_uuid(),
+            email text not null unique check (email = lower(btrim(email))),
+            is_admin boolean not null,
+            -- Null when the invite-admin command made the invitation.
+            inviter_id uuid references users,
+            invited_at timestamptz(3) not null default now()
+        );
+
+        -- rate-limiter-flexible requires these columns, in this order. expire is in epoch ms.
+        create table rate_limits (
+            key varchar(255) primary key,
+            points integer not null default 0,
+            expire bigint
+        );
     `);
 
-export const down = (db) => db.raw("drop table sessions, users; drop domain user_role");
+export const down = (db) =>
+    db.raw(`
+        drop table rate_limits, invitations, mailed_codes, sessions, users;
+        drop domain user_role;
+    `);

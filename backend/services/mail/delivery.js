@@ -3,7 +3,7 @@ import { findUser } from "../../models/users.js";
 import { renderHtml, renderText } from "./template.js";
 
 /**
- * Sends one mail as text and HTML. Call it only from a job, so that a failure is retried.
+ * Sends one mail as text and HTML. A request enqueues a job that calls it, so a failure is retried.
  * `mail` is `{ subject, paragraphs, code?, link?: { label, path }, attachments? }`.
  */
 export const sendMail = async ({ db, mailer, settings }, address, mail) => {

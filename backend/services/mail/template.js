@@ -18,13 +18,17 @@ const renderLines = (lines) => escapeHtml(lines).replaceAll("\n", "<br>");
 const buildFooter = ({ name, address, support_email }) =>
     [name, address, support_email].filter(Boolean).join("\n");
 
-export const renderText = ({ paragraphs, code, link, business }) =>
-    [...paragraphs, code, link && `${link.label}: ${link.url}`, `-- \n${buildFooter(business)}`]
+export const renderText = ({ paragraphs, code, link, business }) => {
+    // A company or phone number in the footer could be autofilled in place of the code.
+    const footer = !code && `-- \n${buildFooter(business)}`;
+    return [...paragraphs, code, link && `${link.label}: ${link.url}`, footer]
         .filter(Boolean)
         .join("\n\n");
+};
 
 export const renderHtml = ({ subject, paragraphs, code, link, business }) => `<!doctype html>
 <html lang="en">
+<head><meta name="viewport" content="width=device-width, initial-scale=1"></head>
 <body style="${STYLES.body}">
 <div style="${STYLES.card}">
 <p style="${STYLES.sender}">${escapeHtml(business.name)}</p>
