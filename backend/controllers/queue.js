@@ -1,0 +1,47 @@
+import { ValidationError } from "../errors.js";
+import {
+    countQueueEntries,
+    findQueueEntry,
+    listQueueEntries,
+    updateAssignee,
+} from "../models/queue.js";
+import { listActiveStaff } from "../models/users.js";
+import { sendData, sendPage } from "./envelope.js";
+
+// @route   GET /api/staff/queue
+// @access  Staff
+export const getQueue = async (req, res) => {
+    sendPage(res, await listQueueEntries(req.app.locals.db, req.user.id, req.validQuery));
+};
+
+// @route   GET /api/staff/queue/counts
+// @access  Staff
+export const getQueueCounts = async (req, res) => {
+    sendData(res, await countQueueEntries(req.app.locals.db, req.user.id));
+};
+
+// @route   GET /api/staff/campaigns/:id
+// @access  Staff
+export const getStaffCampaign = async (req, res) => {
+    const entry = await findQueueEntry(req.app.locals.db, req.campaign.id);
+    sendData(res, { ...entry, ...req.campaign });
+};
+
+// @route   GET /api/staff/assignees
+// @access  Staff
+export const getAssignees = async (req, res) => {
+    const staff = await listActiveStaff(req.app.locals.db);
+    sendPage(res, { rows: staff.map(({ id, display_name }) => ({ id, display_name })) });
+};
+
+// @route   PUT /api/staff/campaigns/:id/assignee
+// @access  Staff
+export const assignCampaign = async (req, res) => {
+    const { db } = req.app.locals;
+    const { assignee_id } = req.body;
+    if (assignee_id && !(await listActiveStaff(db)).some(({ id }) => id === assignee_id)) {
+        throw new ValidationError({ assignee_id: "Choose an active member of the team." });
+    }
+    await updateAssignee(db, req.campaign.id, assignee_id);
+    sendData(res, await findQueueEntry(db, req.campaign.id));
+};

@@ -1,0 +1,19 @@
+import { selectPage } from "./paging.js";
+
+const NEWEST_FIRST = {
+    direction: "desc",
+    columns: { "internal_notes.created_at": "timestamptz", "internal_notes.id": "uuid" },
+};
+
+export const insertInternalNote = async (db, fields) => {
+    const [note] = await db("internal_notes").insert(fields, "*");
+    return note;
+};
+
+export const listInternalNotes = (db, campaignId, page) => {
+    const query = db("internal_notes")
+        .join("users", "users.id", "author_id")
+        .where({ campaign_id: campaignId })
+        .select("internal_notes.*", "users.display_name as author_name");
+    return selectPage(query, NEWEST_FIRST, page);
+};
