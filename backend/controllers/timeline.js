@@ -1,5 +1,5 @@
 import { listTimelineEvents } from "../models/timelineEvents.js";
-import { applyStaffTransition } from "../services/staffTransitions.js";
+import { applyStaffTransition, correctRefundDue } from "../services/staffTransitions.js";
 import { addTimelineNote } from "../services/timeline.js";
 import { sendCreated, sendData, sendPage } from "./envelope.js";
 
@@ -14,6 +14,13 @@ export const getTimeline = async (req, res) => {
 export const transitionCampaign = async (req, res) => {
     const { app, campaign, user, body } = req;
     sendData(res, await applyStaffTransition(app.locals, campaign.id, user.id, body));
+};
+
+// @route   PUT /api/staff/campaigns/:id/refund-due
+// @access  Staff
+export const editRefundDue = async (req, res) => {
+    const { app, campaign, user, body } = req;
+    sendData(res, await correctRefundDue(app.locals, campaign.id, user.id, body));
 };
 
 // @route   POST /api/staff/campaigns/:id/notes

@@ -1,5 +1,5 @@
 import { pageQuerySchema } from "@cuebrief/domain/schemas/fields";
-import { noteSchema, transitionSchema } from "@cuebrief/domain/schemas/timeline";
+import { noteSchema, refundDueSchema, transitionSchema } from "@cuebrief/domain/schemas/timeline";
 import * as timeline from "../controllers/timeline.js";
 import { campaignResource } from "./resources.js";
 
@@ -21,6 +21,15 @@ export default [
         resource: campaignResource,
         body: transitionSchema,
         handler: timeline.transitionCampaign,
+    },
+    {
+        method: "put",
+        path: "/staff/campaigns/:id/refund-due",
+        summary: "Correct the total refund due on a completed or stopped campaign",
+        access: "staff",
+        resource: campaignResource,
+        body: refundDueSchema,
+        handler: timeline.editRefundDue,
     },
     {
         method: "post",
