@@ -1,0 +1,81 @@
+import { FIGURE_FIELDS } from "./figureSums.js";
+import { FileError, RowError } from "./fileErrors.js";
+import { LimitError, MAX_DATA_ROWS, MAX_SHEET_ROWS } from "./limits.js";
+import { createNumberReader } from "./numbers.js";
+import { createTotalLabelTest, findUnlabelledTotals, isTotalLabel } from "./totalRows.js";
+
+// A note is a line such as "No data available." or "Time zone, UTC".
+const MAX_NOTE_CELLS = 2;
+
+const isFilled = (cell = "") => cell !== "";
+
+/** Refuses a row whose cells may have moved to other columns, or been cut off. */
+const assertRowShapes = (rows, { columns, columnCount }) => {
+    const usedColumns = Object.values(columns);
+    for (const row of rows) {
+        const { cells } = row;
+        if (usedColumns.filter(({ name }) => cells.includes(name)).length > 1) {
+            throw new RowError(row, "starts a second table. Import each report as its own file.");
+        }
+        if (cells.length < columnCount) {
+            throw new RowError(row, "has fewer cells than the header. Download the report again.");
+        }
+        if (cells.findLastIndex(isFilled) >= columnCount) {
+            const problem = "has more cells than the header. Name every column, and quote commas.";
+            throw new RowError(row, problem);
+        }
+    }
+};
+
+/** Sets `figures` on each of `rows`. */
+const readFigures = (rows, figureColumns, { columnCount }) => {
+    for (const column of figureColumns) {
+        // A blank count is zero, but the platforms always write spend.
+        if (!column.isCount && rows.every(({ cells }) => !isFilled(cells[column.index]))) continue;
+        const readNumber = createNumberReader(column, { rows, figureColumns, columnCount });
+        for (const row of rows) {
+            // A spreadsheet's "Total" label can sit in a figure's column.
+            const isLabel = row.isTotal && isTotalLabel(row.cells[column.index]);
+            row.figures[column.field] = isLabel ? 0 : readNumber(row);
+        }
+    }
+};
+
+/**
+ * Reads the rows under `header` as `{ number, cells, figures, isTotal }`, where `number` is the
+ * one that a spreadsheet shows. `noteRows` are those that have text but no figures.
+ */
+export const readRows = (sheet, header) => {
+    if (sheet.length > MAX_SHEET_ROWS) throw new LimitError(MAX_DATA_ROWS, "rows");
+    const figureColumns = FIGURE_FIELDS.filter((field) => header.columns[field]).map((field) => ({
+        ...header.columns[field],
+        field,
+        isCount: field !== "spend",
+    }));
+    const isLabelledTotal = createTotalLabelTest(header);
+    const isNote = (cells) =>
+        figureColumns.every(({ index }) => !/\d/.test(cells[index])) &&
+        cells.filter(isFilled).length <= MAX_NOTE_CELLS;
+
+    const rows = [];
+    const noteRows = [];
+    for (const [index, cells] of sheet.entries()) {
+        if (index <= header.rowIndex || !cells.some(isFilled)) continue;
+        const row = { number: index + 1, cells, figures: {}, isTotal: isLabelledTotal(cells) };
+        (isNote(cells) ? noteRows : rows).push(row);
+    }
+
+    const listDataRows = () => rows.filter((row) => !row.isTotal);
+    assertRowShapes(listDataRows(), header);
+    readFigures(rows, figureColumns, header);
+    for (const row of findUnlabelledTotals(listDataRows(), header)) row.isTotal = true;
+
+    const dataRows = listDataRows();
+    if (dataRows.length > MAX_DATA_ROWS) throw new LimitError(MAX_DATA_ROWS, "rows");
+    if (dataRows.length === 0) {
+        throw new FileError(
+            "That report is empty: it has no data rows. Check its dates and filters, and export it again.",
+        );
+    }
+    return { rows, dataRows, totalRows: rows.filter((row) => row.isTotal), noteRows };
+};
