@@ -26,6 +26,8 @@ const parseToken = (token) => {
     return PUBLIC_HOSTNAME.test(url.hostname) && !hasCredentials ? url : null;
 };
 
+const parseLinks = (text) => text.split(TOKEN_SEPARATOR).map(parseToken).filter(Boolean);
+
 const findDestination = ({ hostname }) =>
     DESTINATION_IDS.find((id) =>
         DESTINATIONS[id].domains.some((domain) => `.${hostname}`.endsWith(`.${domain}`)),
@@ -40,6 +42,10 @@ const describeWrongHost = (url, destination) => {
     return { error: `${cause} Use a link from ${domains.join(" or ")}.`, suggestedDestination };
 };
 
+/** Returns the destination of the first link in `text` that is on a destination's domain. */
+export const detectDestination = (text) =>
+    parseLinks(text.slice(0, MAX_LINK_LENGTH)).map(findDestination).find(Boolean);
+
 /**
  * Extracts the https link from pasted `text`. Without a `destination`, any host is valid.
  * Returns `{ url }`, or `{ error }` with an optional `suggestedUrl` or `suggestedDestination`.
@@ -48,7 +54,7 @@ export const checkLink = (text, destination) => {
     const tooLong = { error: "That link is too long. Paste a shorter share link." };
     if (text.length > MAX_LINK_LENGTH) return tooLong;
 
-    const urls = text.split(TOKEN_SEPARATOR).map(parseToken).filter(Boolean);
+    const urls = parseLinks(text);
     if (urls.length === 0) return { error: "Paste a link that starts with https://" };
 
     const destinationUrl = destination && urls.find((url) => findDestination(url) === destination);

@@ -28,7 +28,7 @@ const clipUrlsSchema = z
     .array(z.string("Paste a link.").transform((text, ctx) => normalizeLink(text, {}, ctx)))
     .max(MAX_CLIP_COUNT, `Add up to ${MAX_CLIP_COUNT} clips.`);
 
-const briefFieldsSchema = z.object({
+export const briefFieldsSchema = z.object({
     destination: z.enum(DESTINATION_IDS, "Choose a destination."),
     content_url: z.string("Paste the link to promote."),
     goal: z.enum(GOAL_IDS, "Choose a goal."),
@@ -44,16 +44,19 @@ const briefFieldsSchema = z.object({
     clip_urls: clipUrlsSchema.default([]),
 });
 
+/** A zod transform that normalizes `content_url` for the brief's destination. */
+export const normalizeContentLink = (brief, ctx) => {
+    const options = { destination: brief.destination, path: ["content_url"] };
+    return { ...brief, content_url: normalizeLink(brief.content_url, options, ctx) };
+};
+
 const addDestinationRules = (schema) =>
     schema
         .refine(({ destination, goal }) => DESTINATIONS[destination].goals.includes(goal), {
             path: ["goal"],
             message: "Spotify campaigns send traffic to your link, so the goal is link traffic.",
         })
-        .transform((brief, ctx) => {
-            const options = { destination: brief.destination, path: ["content_url"] };
-            return { ...brief, content_url: normalizeLink(brief.content_url, options, ctx) };
-        });
+        .transform(normalizeContentLink);
 
 export const briefSchema = addDestinationRules(briefFieldsSchema);
 
