@@ -1,0 +1,101 @@
+import { findPackageById, pickChangedFields } from "@cuebrief/domain/briefForm";
+import { createBriefFormSchema } from "@cuebrief/domain/schemas/briefForm";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useMemo, useRef } from "react";
+import { useApiForm } from "./useApiForm";
+import { BRIEF_STEPS } from "./useBriefSteps";
+
+// These show an error as soon as they change. Other fields wait for Next or Save.
+const LIVE_FIELD_NAMES = ["duration_days", "countries", "preferred_start_date"];
+
+/** When the campaign reloads, shows its new values under the fields that were changed here. */
+const useBaselineSync = ({ getValues, reset }, baseline) => {
+    const baselineRef = useRef(baseline);
+    useEffect(() => {
+        if (baselineRef.current === baseline) return;
+        reset({ ...baseline, ...pickChangedFields(getValues(), baselineRef.current) });
+        baselineRef.current = baseline;
+    }, [baseline, getValues, reset]);
+};
+
+const useDraftSync = ({ getValues, subscribe }, baseline, stepIndex, updateDraft) => {
+    useEffect(() => {
+        const storeChanges = () =>
+            updateDraft({ stepIndex, changes: pickChangedFields(getValues(), baseline) });
+        storeChanges();
+        return subscribe({ formState: { values: true }, callback: storeChanges });
+    }, [baseline, getValues, stepIndex, subscribe, updateDraft]);
+};
+
+// React Hook Form revalidates on change only after a submit, and Next is not one.
+const useRevalidation = ({ getFieldState, trigger, watch }) => {
+    useEffect(() => {
+        const { unsubscribe } = watch((_values, { name }) => {
+            if (!name) return;
+            if (LIVE_FIELD_NAMES.includes(name) || getFieldState(name).invalid) trigger(name);
+        });
+        return unsubscribe;
+    }, [getFieldState, trigger, watch]);
+};
+
+/**
+ * The useApiForm of the brief, kept in `draft`. `sendBrief(values, idempotencyKey)` resolves to the
+ * saved campaign. Adds `setFields(changes)`, and `submitStep`, which is both Next and Save.
+ */
+export const useBriefForm = ({
+    baseline,
+    draft,
+    steps,
+    packages,
+    refetchPackages,
+    sendBrief,
+    onSaved,
+}) => {
+    const navigation = useNavigation();
+    const schema = useMemo(() => createBriefFormSchema(packages), [packages]);
+
+    const assertPriceIsCurrent = async (packageId) => {
+        const { data: currentPackages } = await refetchPackages({ throwOnError: true });
+        const shownCents = findPackageById(packages, packageId).ad_budget_cents;
+        const currentPackage = findPackageById(currentPackages, packageId);
+        if (currentPackage && currentPackage.ad_budget_cents !== shownCents) {
+            throw new Error(
+                "This package's price just changed. Check the new total and save again.",
+            );
+        }
+    };
+
+    const form = useApiForm({
+        schema,
+        defaultValues: { ...baseline, ...draft.changes },
+        sendRequest: async (values) => {
+            await assertPriceIsCurrent(values.package_id);
+            await draft.updateDraft({ wasSent: true });
+            return sendBrief(values, draft.idempotencyKey).catch((error) => {
+                steps.showInvalidField((name) => Boolean(error.errors?.[name]));
+                throw error;
+            });
+        },
+        onSuccess: ({ id }) => {
+            draft.deleteDraft();
+            if (navigation.isFocused()) onSaved(id);
+        },
+    });
+    useBaselineSync(form, baseline);
+    useDraftSync(form, baseline, steps.index, draft.updateDraft);
+    useRevalidation(form);
+
+    const setFields = (changes) => {
+        for (const [name, value] of Object.entries(changes)) form.setValue(name, value);
+    };
+
+    const submitStep = async () => {
+        const visitedSteps = BRIEF_STEPS.slice(0, steps.index + 1);
+        const isValid = await form.trigger(visitedSteps.flatMap(({ fieldNames }) => fieldNames));
+        if (!isValid) steps.showInvalidField((name) => form.getFieldState(name).invalid);
+        else if (steps.isLast) form.submit();
+        else steps.showNextStep();
+    };
+
+    return { ...form, setFields, submitStep };
+};
