@@ -58,13 +58,14 @@ export const up = (db) =>
             constraint closed_at_matches_status check ((closed_at is null) = (status = 'open'))
         );
         create index on disputes (payment_id);
+        create index on disputes (created_at) where status = 'open';
 
         create table unexpected_charges (
             payment_id uuid primary key references payments,
             amount_cents integer not null,
             currency text not null,
             reason text not null check (reason in ('wrong_amount', 'closed_attempt')),
-            refunded_cents integer not null default 0,
+            returned_cents integer not null default 0,
             created_at timestamptz(3) not null default now()
         );
 

@@ -17,6 +17,26 @@ export const up = (db) =>
             item jsonb not null,
             issued_at timestamptz(3) not null default clock_timestamp()
         );
+
+        -- Append-only: a failed refund adds a reversal, so an exported period is never rewritten.
+        -- Amounts are signed, and money that the agency receives is positive.
+        create table accounting_entries (
+            id bigint primary key generated always as identity,
+            payment_id uuid not null references payments,
+            kind text not null check (kind in (
+                'payment', 'refund', 'refund_reversal', 'chargeback', 'chargeback_reversal'
+            )),
+            processor_id text not null,
+            budget_cents integer not null default 0,
+            fee_cents integer not null default 0,
+            refund_cents integer not null default 0,
+            chargeback_cents integer not null default 0,
+            net_cents integer generated always as (
+                budget_cents + fee_cents + refund_cents + chargeback_cents
+            ) stored,
+            occurred_at timestamptz(3) not null
+        );
+        create index on accounting_entries (occurred_at, id);
     `);
 
-export const down = (db) => db.raw("drop table receipts, billing_profiles");
+export const down = (db) => db.raw("drop table accounting_entries, receipts, billing_profiles");

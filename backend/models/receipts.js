@@ -4,3 +4,6 @@ export const insertReceipt = async (trx, fields) => {
     const number = trx.raw("(select coalesce(max(number), 0) + 1 from receipts)");
     await trx("receipts").insert({ ...fields, number });
 };
+
+export const findReceipt = (db, paymentId) =>
+    db("receipts").where({ payment_id: paymentId }).first();

@@ -1,7 +1,12 @@
 import { paymentQuerySchema, paySchema } from "@cuebrief/domain/schemas/payments";
 import express from "express";
 import * as payments from "../controllers/payments.js";
+import { limitRequests } from "../middleware/rateLimit.js";
 import { campaignResource, paymentResource } from "./resources.js";
+
+// Each Pay calls the processor, and each receipt is rendered on request.
+const PAY_LIMIT = { name: "pay", keyFields: ["userId"], maxCount: 500, windowMinutes: 60 };
+const RECEIPT_LIMIT = { name: "receipt", keyFields: ["userId"], maxCount: 120, windowMinutes: 5 };
 
 export default [
     {
@@ -11,6 +16,7 @@ export default [
         access: "artist",
         resource: campaignResource,
         body: paySchema,
+        rateLimit: limitRequests([PAY_LIMIT]),
         handler: payments.payForCampaign,
     },
     {
@@ -28,6 +34,15 @@ export default [
         access: "user",
         resource: paymentResource,
         handler: payments.getPayment,
+    },
+    {
+        method: "get",
+        path: "/payments/:id/receipt",
+        summary: "Download a charged payment's receipt as a PDF",
+        access: "user",
+        resource: paymentResource,
+        rateLimit: limitRequests([RECEIPT_LIMIT]),
+        handler: payments.downloadReceipt,
     },
     {
         method: "post",

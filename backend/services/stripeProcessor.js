@@ -65,6 +65,11 @@ const throwUnavailable = (cause) => {
     throw new HttpError(503, message, { cause });
 };
 
+// After a switch from test to live keys, an open attempt's intent no longer exists. It cannot be
+// charged, so it counts as cancelled; otherwise it would lock its campaign forever.
+const recoverMissingIntent = (error) =>
+    error.code === "resource_missing" ? { isCancelled: true } : throwUnavailable(error);
+
 /** The card processor interface, on Stripe. `clientOptions` go to the Stripe client. */
 export const createStripeProcessor = (settings, clientOptions = {}) => {
     const stripe = new Stripe(settings.STRIPE_SECRET_KEY, {
@@ -98,7 +103,7 @@ export const createStripeProcessor = (settings, clientOptions = {}) => {
             .then(convertIntent, throwUnavailable);
 
     const fetchIntent = (intentId) =>
-        stripe.paymentIntents.retrieve(intentId).then(convertIntent, throwUnavailable);
+        stripe.paymentIntents.retrieve(intentId).then(convertIntent, recoverMissingIntent);
 
     /** Returns the intent's resulting state, which is not cancelled if it was charged first. */
     const cancelIntent = (intentId) =>
@@ -107,7 +112,7 @@ export const createStripeProcessor = (settings, clientOptions = {}) => {
             .then(convertIntent, (error) =>
                 error.code === "payment_intent_unexpected_state"
                     ? fetchIntent(intentId)
-                    : throwUnavailable(error),
+                    : recoverMissingIntent(error),
             );
 
     /** Returns the current state of an intent, with its refunds and disputes. */
@@ -141,16 +146,19 @@ export const createStripeProcessor = (settings, clientOptions = {}) => {
         return isRelevantEvent(event) ? convertEvent(event) : null;
     };
 
-    async function* listEventsSince(startTime) {
-        const events = stripe.events.list({
+    /** Follows every page, and returns the events oldest first. */
+    const listEventsSince = async (startTime) => {
+        const newestFirst = stripe.events.list({
             created: { gte: getUnixTime(startTime) },
             types: [...EVENT_KINDS.keys()],
             limit: PAGE_SIZE,
         });
-        for await (const event of events) {
-            if (isRelevantEvent(event)) yield convertEvent(event);
+        const events = [];
+        for await (const event of newestFirst) {
+            if (isRelevantEvent(event)) events.push(convertEvent(event));
         }
-    }
+        return events.reverse();
+    };
 
     return { createIntent, fetchIntent, cancelIntent, fetchSnapshot, verifyEvent, listEventsSince };
 };

@@ -10,6 +10,11 @@ export const createControlApi = (ledger, controls, deliverEvent) => {
         res.json({ on: controls.isDelivering });
     });
 
+    router.post("/outage", (req, res) => {
+        controls.outage = req.body.mode;
+        res.json({ mode: controls.outage });
+    });
+
     router.post("/replay", async (_req, res) => {
         const events = ledger.listObjects("event");
         for (const event of events) await deliverEvent(event);

@@ -13,7 +13,7 @@ const sendStripeError = (error, _req, res, next) => {
 
 /**
  * Starts a fake Stripe that the real client can call and that signs its events as Stripe does.
- * Returns the ledger's functions, plus `controls`, `deliverEvent`, `port` and `stop`.
+ * Returns the ledger's functions, plus `objects`, `controls`, `deliverEvent`, `port` and `stop`.
  */
 export const startFakeStripe = async ({ host, port, webhookSecret, objects = new Map() }) => {
     // `outage` is null, "error" (answers 500) or "timeout" (never answers).
@@ -48,5 +48,5 @@ export const startFakeStripe = async ({ host, port, webhookSecret, objects = new
         .use("/control", createControlApi(ledger, controls, deliverEvent))
         .use(sendStripeError);
     const httpServer = await startHttpServer(app, { host, port });
-    return { ...ledger, ...httpServer, controls, deliverEvent };
+    return { ...ledger, ...httpServer, objects, controls, deliverEvent };
 };

@@ -12,6 +12,7 @@ import {
 import { assertAwaitingPayment } from "../timeline.js";
 
 const CANCELLED_REASON = "The payment was cancelled before the card was charged.";
+const ALREADY_CHARGED = "Your payment went through. This campaign will show as paid shortly.";
 
 /**
  * Records that the open payment matching `conditions` can no longer be charged.
@@ -41,8 +42,7 @@ export const closeAttempt = async ({ db, processor }, paymentId) => {
 };
 
 export const closeAttemptOrThrow = async (context, paymentId) => {
-    if (await closeAttempt(context, paymentId)) return;
-    throw new ConflictError("Your payment went through. This campaign will show as paid shortly.");
+    if (!(await closeAttempt(context, paymentId))) throw new ConflictError(ALREADY_CHARGED);
 };
 
 /** Returns the campaign with its open payment, which is recorded first if there is none. */
@@ -89,9 +89,12 @@ export const startAttempt = async (context, campaignId, expectedTotalCents) => {
         await closeAttemptOrThrow(context, payment.id);
         return startAttempt(context, campaignId, expectedTotalCents);
     }
+    if (intent.isSucceeded) throw new ConflictError(ALREADY_CHARGED);
 
     const changes = { provider_intent_id: intent.id, attempted_at: new Date() };
     if (!(await updateOpenPayment(context.db, { id: payment.id }, changes))) {
+        // The attempt was closed while its intent was being created, so nothing has cancelled it.
+        await context.processor.cancelIntent(intent.id);
         throw new ConflictError("This payment was finished or discarded on another device.");
     }
     return { paymentId: payment.id, clientSecret: intent.clientSecret };

@@ -1,12 +1,13 @@
 import { formatCents } from "@cuebrief/domain/money";
 import { isCharged } from "@cuebrief/domain/payments";
+import { insertAccountingEntry } from "../../models/accountingEntries.js";
 import { enqueueJob } from "../../models/jobs.js";
 import { updatePayment } from "../../models/payments.js";
 import { insertUnexpectedCharge } from "../../models/unexpectedCharges.js";
-import { listActiveStaff } from "../../models/users.js";
 import { issueReceipt } from "../receipts.js";
 import { changeCampaignStatus } from "../timeline.js";
 import { recordClosedAttempt } from "./attempts.js";
+import { enqueuePaymentAlerts, enqueueStaffNotices } from "./staffNotices.js";
 
 const findMismatchReason = (payment, intent) => {
     if (intent.receivedCents !== payment.amount_cents || intent.currency !== payment.currency) {
@@ -16,12 +17,15 @@ const findMismatchReason = (payment, intent) => {
 };
 
 const recordUnexpectedCharge = async (trx, payment, intent, reason) => {
-    await insertUnexpectedCharge(trx, {
+    const isInserted = await insertUnexpectedCharge(trx, {
         payment_id: payment.id,
         amount_cents: intent.receivedCents,
         currency: intent.currency,
         reason,
     });
+    if (!isInserted) return;
+
+    await enqueuePaymentAlerts(trx, payment, reason);
     // The intent cannot be charged again, so closing the attempt unblocks the correct payment.
     await recordClosedAttempt(
         trx,
@@ -30,21 +34,11 @@ const recordUnexpectedCharge = async (trx, payment, intent, reason) => {
     );
 };
 
-const enqueuePaymentNotices = async (trx, payment) => {
-    await enqueueJob(trx, "sendReceiptNotice", { paymentId: payment.id });
-    for (const { id: userId } of await listActiveStaff(trx)) {
-        await enqueueJob(trx, "sendPaidCampaignNotice", {
-            campaignId: payment.campaign_id,
-            userId,
-        });
-    }
-};
-
 /**
  * Records a succeeded `intent`. This is the only code that marks a payment succeeded.
  * `campaign` must be locked in `trx`. Returns false if the charge was unexpected.
  */
-export const recordCharge = async (trx, { campaign, payment, intent }) => {
+export const recordCharge = async (trx, { campaign, payment, intent, occurredAt }) => {
     if (isCharged(payment)) return true;
 
     const mismatchReason = findMismatchReason(payment, intent);
@@ -57,14 +51,24 @@ export const recordCharge = async (trx, { campaign, payment, intent }) => {
         status: "succeeded",
         is_open: false,
         failure_reason: null,
-        succeeded_at: trx.fn.now(),
+        succeeded_at: occurredAt,
     });
     await changeCampaignStatus(trx, campaign, {
         toStatus: "paid",
         actor: "processor",
         text: `Payment of ${formatCents(payment.amount_cents)} received.`,
     });
-    await enqueuePaymentNotices(trx, payment);
+    await insertAccountingEntry(trx, {
+        payment_id: payment.id,
+        kind: "payment",
+        processor_id: intent.id,
+        budget_cents: campaign.ad_budget_cents,
+        fee_cents: campaign.fee_cents,
+        occurred_at: occurredAt,
+    });
+    await enqueueJob(trx, "sendReceiptNotice", { paymentId: payment.id });
+    await enqueueStaffNotices(trx, "sendPaidCampaignNotice", { campaignId: campaign.id });
+    // Last, because numbering a receipt holds a global lock until the transaction ends.
     await issueReceipt(trx, campaign, payment.id);
     return true;
 };

@@ -35,7 +35,7 @@ const fetchVersionedSnapshot = async ({ db, processor }, intentId) => {
 };
 
 /** Applies a verified event exactly once, whether the webhook or the sweep received it. */
-export const applyProcessorEvent = async (context, { id, kind, intentId, intent }) => {
+export const applyProcessorEvent = async (context, { id, kind, createdAt, intentId, intent }) => {
     const { db } = context;
     const matchedPayment = intentId && (await findPaymentByIntent(db, intentId));
     if (!matchedPayment || (await findProcessorEvent(db, id))) return;
@@ -45,6 +45,7 @@ export const applyProcessorEvent = async (context, { id, kind, intentId, intent 
         const campaign = await lockCampaign(trx, matchedPayment.campaign_id);
         if (!(await insertProcessorEvent(trx, id))) return;
         const payment = await findPayment(trx, matchedPayment.id);
-        await RECORDERS_BY_KIND[kind](trx, { campaign, payment, intent, snapshot });
+        const details = { campaign, payment, intent, snapshot, occurredAt: createdAt };
+        await RECORDERS_BY_KIND[kind](trx, details);
     });
 };

@@ -13,7 +13,7 @@ const applyMissedEvents = async (context) => {
     const { db, logger, processor } = context;
     const startTime = subMinutes(await findSweepCheckpoint(db), OVERLAP_MINUTES);
     let sweptUntil = new Date();
-    for await (const event of processor.listEventsSince(startTime)) {
+    for (const event of await processor.listEventsSince(startTime)) {
         try {
             await applyProcessorEvent(context, event);
         } catch ({ stack }) {

@@ -40,9 +40,9 @@ const addTableRow = (doc, { label, value, hint, isTotal }) => {
     ensureSpace(doc, rowHeight);
 
     const top = doc.y;
-    drawText(doc, value, { ...valueBox, y: top + PADDING });
     drawText(doc, label, { ...labelBox, y: top + PADDING });
     if (hint) drawText(doc, hint, hintBox);
+    drawText(doc, value, { ...valueBox, y: top + PADDING });
     doc.y = top + rowHeight;
     doc.rect(left, doc.y - 1, rowWidth, 0.75).fill(BRAND_COLORS.border);
 };
