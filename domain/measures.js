@@ -20,6 +20,9 @@ export const getMeasureLabel = (measure) =>
 export const formatMeasure = (measure, value) =>
     measure === SPEND ? formatCents(value) : formatNumber(value);
 
+export const formatReportedSpend = (cents) =>
+    cents === null ? "Not reported" : formatCents(cents);
+
 /** Keeps two significant digits of a cost under ten cents: 0.43 cents is "$0.0043". */
 export const formatUnitCost = (cents) => {
     if (cents === 0 || cents >= 10) return formatCents(cents);

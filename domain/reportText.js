@@ -1,6 +1,12 @@
 // What a report says. Report View and the PDF both draw from here, so that they agree.
 import { formatDate } from "./dates.js";
-import { AD_PLATFORM_LABELS, FIGURES, findFigureId, RESULT_FIGURE_IDS } from "./figures.js";
+import {
+    AD_PLATFORM_LABELS,
+    FIGURES,
+    findFigureId,
+    RESULT_FIGURE_IDS,
+    SUMMABLE_FIGURE_IDS,
+} from "./figures.js";
 import {
     formatMeasure,
     formatUnitCost,
@@ -9,6 +15,8 @@ import {
     readMeasures,
     SPEND,
 } from "./measures.js";
+import { formatCents } from "./money.js";
+import { formatCount } from "./numbers.js";
 
 export const RESULTS_DISCLAIMER =
     "Results depend on the content, the audience and the platform. Views, followers, streams " +
@@ -17,7 +25,7 @@ export const RESULTS_DISCLAIMER =
 const metricFormat = new Intl.NumberFormat("en-US", { maximumFractionDigits: 6 });
 const percentFormat = new Intl.NumberFormat("en-US", { maximumSignificantDigits: 2 });
 
-export const formatPercent = (fraction) => `${percentFormat.format(fraction * 100)}%`;
+const formatPercent = (fraction) => `${percentFormat.format(fraction * 100)}%`;
 
 // Each divides a measure by impressions.
 const RATES = [
@@ -88,6 +96,23 @@ export const listMetricRows = (report) => {
     }));
     return [...metricRows, ...rateRows];
 };
+
+/** Returns one line with the spend and the main figure: "$60.00 spent · 12,400 views". */
+export const summarizeMeasures = (report) => {
+    const measures = readMeasures(report);
+    const figureId = [RESULT_FIGURE_IDS[report.campaign.goal], ...SUMMABLE_FIGURE_IDS].find((id) =>
+        hasMeasure(measures, id),
+    );
+    const spend = hasMeasure(measures, SPEND)
+        ? `${formatCents(measures[SPEND])} spent`
+        : "No spend stated";
+    return figureId
+        ? `${spend} · ${formatCount(measures[figureId], FIGURES[figureId].noun)}`
+        : spend;
+};
+
+export const formatRegionValue = ({ value, share }, measure) =>
+    `${formatMeasure(measure, value)} (${formatPercent(share)})`;
 
 export const describeSource = ({ source, platform, original_currency, original_spend }) => {
     const platformLabel = AD_PLATFORM_LABELS[platform];

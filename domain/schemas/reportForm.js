@@ -1,6 +1,7 @@
 // The report form holds numbers as typed text. These convert between it and the API's body.
 import { z } from "zod";
-import { findFigureId } from "../figures.js";
+import { formatIsoDate, getToday } from "../dates.js";
+import { DEFAULT_AD_PLATFORMS, FIGURES, findFigureId, RESULT_FIGURE_IDS } from "../figures.js";
 import { formatCentsAsDecimal } from "../money.js";
 import { parseTypedNumber } from "../typedNumbers.js";
 import { dollarInputSchema } from "./fields.js";
@@ -61,3 +62,18 @@ export const buildReportFormValues = (report) => ({
     notes: report.notes,
     correction_note: "",
 });
+
+/** Covers the run so far, with blank rows for the goal's result and impressions. */
+export const buildNewReportFormValues = (campaign) =>
+    buildReportFormValues({
+        title: "",
+        period_start: formatIsoDate(campaign.started_at ?? getToday()),
+        period_end:
+            campaign.status === "completed"
+                ? formatIsoDate(campaign.status_changed_at)
+                : getToday(),
+        platform: DEFAULT_AD_PLATFORMS[campaign.destination],
+        spend_cents: null,
+        metrics: [FIGURES[RESULT_FIGURE_IDS[campaign.goal]], FIGURES.impressions],
+        notes: "",
+    });

@@ -1,12 +1,12 @@
 import { buildDailySeries, listBreakdownMeasures, rankRegions } from "@cuebrief/domain/breakdowns";
 import { formatDate, formatPeriod } from "@cuebrief/domain/dates";
 import { DESTINATIONS, GOAL_LABELS } from "@cuebrief/domain/destinations";
-import { formatMeasure, getMeasureLabel } from "@cuebrief/domain/measures";
+import { getMeasureLabel } from "@cuebrief/domain/measures";
 import {
     describeCorrection,
     describeReplacement,
     describeSource,
-    formatPercent,
+    formatRegionValue,
     listHighlights,
     listMetricRows,
     RESULTS_DISCLAIMER,
@@ -47,9 +47,9 @@ const addRegions = (doc, report) => {
     addHeading(doc, `${getMeasureLabel(measure)} by location`);
     addTable(
         doc,
-        regions.slice(0, MAX_REGION_COUNT).map(({ name, value, share }) => ({
-            label: name,
-            value: `${formatMeasure(measure, value)} (${formatPercent(share)})`,
+        regions.slice(0, MAX_REGION_COUNT).map((region) => ({
+            label: region.name,
+            value: formatRegionValue(region, measure),
         })),
     );
     if (regions.length > MAX_REGION_COUNT) {

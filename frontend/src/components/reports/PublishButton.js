@@ -1,0 +1,45 @@
+import { formatCount } from "@cuebrief/domain/numbers";
+import { useState } from "react";
+import { useToast } from "../../context/ToastContext";
+import { usePublishReports } from "../../hooks/reports";
+import ActionButton from "../common/ActionButton";
+import ConfirmDialog from "../dialogs/ConfirmDialog";
+
+const PublishDialog = ({ reportIds, onClose }) => {
+    const showToast = useToast();
+    const countText = formatCount(reportIds.length, "report");
+    const publication = usePublishReports(reportIds, {
+        onSuccess: () => showToast(`${countText} published.`),
+    });
+
+    return (
+        <ConfirmDialog
+            title={`Publish ${countText}?`}
+            message="The artist sees a published report right away. You can correct it later, but you can't withdraw it."
+            submitLabel="Publish"
+            mutation={publication}
+            onClose={onClose}
+        />
+    );
+};
+
+const PublishButton = ({ label, reportIds }) => {
+    // A copy, so that a refresh behind the dialog cannot change what is being confirmed.
+    const [pendingIds, setPendingIds] = useState(null);
+
+    return (
+        <>
+            <ActionButton
+                label={label}
+                needsConnection
+                disabled={reportIds.length === 0}
+                onPress={() => setPendingIds(reportIds)}
+            />
+            {pendingIds && (
+                <PublishDialog reportIds={pendingIds} onClose={() => setPendingIds(null)} />
+            )}
+        </>
+    );
+};
+
+export default PublishButton;
