@@ -19,7 +19,7 @@ const describeBurst = ({ campaign_title, reference, owner_name }, readerRole) =>
     readerRole === "artist"
         ? {
               subject: `The team wrote to you about “${campaign_title}”`,
-              introduction: `There's something new in your conversation about “${campaign_title}” (${reference}).`,
+              introduction: `This is waiting for you in the conversation for campaign ${reference}.`,
           }
         : {
               subject: `Needs a reply: “${campaign_title}” (${reference})`,

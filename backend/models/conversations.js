@@ -3,7 +3,7 @@ import { selectPage } from "./paging.js";
 // The badge shows "99+" from here on, so counting further would only add cost.
 const MAX_UNREAD_TOTAL = 100;
 
-// All staff share one side of a thread, so read state is kept by role and not by user.
+// Keyed by the reader's role.
 const UNREAD_COLUMNS = { artist: "owner_unread_count", staff: "staff_unread_count" };
 const BURST_COLUMNS = { artist: "owner_burst_start", staff: "staff_burst_start" };
 

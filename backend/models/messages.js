@@ -1,6 +1,5 @@
+import { READ_FIELDS } from "@cuebrief/domain/threads";
 import { selectPage } from "./paging.js";
-
-const READ_COLUMNS = { artist: "read_by_owner", staff: "read_by_staff" };
 
 const NEWEST_FIRST = { direction: "desc", columns: { sequence_number: "bigint" } };
 
@@ -92,9 +91,9 @@ export const listMessages = async (db, campaignId, page) => {
 /** Returns the number of messages that were unread. */
 export const markMessagesRead = (trx, { campaignId, readerRole }, lastSequenceNumber) =>
     trx("messages")
-        .where({ campaign_id: campaignId, [READ_COLUMNS[readerRole]]: false })
+        .where({ campaign_id: campaignId, [READ_FIELDS[readerRole]]: false })
         .where("sequence_number", "<=", lastSequenceNumber)
-        .update(READ_COLUMNS[readerRole], true);
+        .update(READ_FIELDS[readerRole], true);
 
 /** Lists a burst's first `limit` messages that the artist has not read or staff have not answered. */
 export const listBurstMessages = (db, { campaignId, readerRole, burstStart }, limit) => {
