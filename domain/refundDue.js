@@ -3,11 +3,13 @@
 
 export const getReturnedCents = (campaign) => campaign.refunded_cents + campaign.charged_back_cents;
 
-/** The total before launch, and the unspent budget after. `budget` is a budget summary. */
+/** Unlike a budget summary's `remaining_cents`, this does not subtract earlier refunds. */
+export const getUnspentCents = ({ budget_cents, spent_cents }) =>
+    Math.max(0, budget_cents - (spent_cents ?? 0));
+
+/** The refund due for a stop. `budget`, a budget summary, is needed only after launch. */
 export const getDefaultRefundDue = (campaign, budget) =>
-    campaign.work_started
-        ? Math.max(0, budget.budget_cents - (budget.spent_cents ?? 0))
-        : campaign.total_cents;
+    campaign.work_started ? getUnspentCents(budget) : campaign.total_cents;
 
 /** Staff enter the amount when they complete or stop a campaign. A rejection owes the total. */
 export const isRefundDueEditable = (campaign) =>
