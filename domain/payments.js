@@ -9,6 +9,12 @@ export const CHARGED_STATUSES = ["succeeded", "refunded"];
 
 export const isCharged = (payment) => CHARGED_STATUSES.includes(payment.status);
 
+/** True once a payment can never succeed. A declined payment stays open, and still can. */
+export const isClosedUnpaid = (payment) => payment.status === "failed" && !payment.is_open;
+
+export const ALREADY_CHARGED_MESSAGE =
+    "Your payment went through. This campaign will show as paid shortly.";
+
 export const formatReceiptNumber = (number) => `R-${String(number).padStart(6, "0")}`;
 
 export const getReceiptFileName = (number) => `receipt-${formatReceiptNumber(number)}.pdf`;

@@ -1,6 +1,6 @@
 // No function here holds a database connection while it waits for the processor.
 import { formatCents } from "@cuebrief/domain/money";
-import { isCharged } from "@cuebrief/domain/payments";
+import { ALREADY_CHARGED_MESSAGE, isCharged } from "@cuebrief/domain/payments";
 import { ConflictError } from "../../errors.js";
 import { lockCampaign } from "../../models/campaigns.js";
 import {
@@ -12,7 +12,6 @@ import {
 import { assertAwaitingPayment } from "../timeline.js";
 
 const CANCELLED_REASON = "The payment was cancelled before the card was charged.";
-const ALREADY_CHARGED = "Your payment went through. This campaign will show as paid shortly.";
 
 /**
  * Records that the open payment matching `conditions` can no longer be charged.
@@ -42,7 +41,7 @@ export const closeAttempt = async ({ db, processor }, paymentId) => {
 };
 
 export const closeAttemptOrThrow = async (context, paymentId) => {
-    if (!(await closeAttempt(context, paymentId))) throw new ConflictError(ALREADY_CHARGED);
+    if (!(await closeAttempt(context, paymentId))) throw new ConflictError(ALREADY_CHARGED_MESSAGE);
 };
 
 /** Returns the campaign with its open payment, which is recorded first if there is none. */
@@ -89,7 +88,7 @@ export const startAttempt = async (context, campaignId, expectedTotalCents) => {
         await closeAttemptOrThrow(context, payment.id);
         return startAttempt(context, campaignId, expectedTotalCents);
     }
-    if (intent.isSucceeded) throw new ConflictError(ALREADY_CHARGED);
+    if (intent.isSucceeded) throw new ConflictError(ALREADY_CHARGED_MESSAGE);
 
     const changes = { provider_intent_id: intent.id, attempted_at: new Date() };
     if (!(await updateOpenPayment(context.db, { id: payment.id }, changes))) {
