@@ -31,7 +31,12 @@ export const formatWait = (timestamp, now = Date.now()) => {
 /** Says how far a campaign is into its current status. */
 export const describeStatusAge = (campaign, now = Date.now()) => {
     const { status, status_changed_at, duration_days } = campaign;
-    if (status === "active") return `Day ${getRunDay(campaign, now)} of ${duration_days}`;
+    if (status === "active") {
+        const runDay = getRunDay(campaign, now);
+        return runDay > duration_days
+            ? `Day ${runDay}, planned ${duration_days}`
+            : `Day ${runDay} of ${duration_days}`;
+    }
     return LIVE_STATUSES.includes(status)
         ? `Waiting ${formatWait(status_changed_at, now)}`
         : `${formatWait(status_changed_at, now)} ago`;

@@ -3,6 +3,7 @@ import { LIVE_STATUSES } from "@cuebrief/domain/statuses";
 import { selectPage } from "./paging.js";
 import { buildStatusCondition, OPEN_REQUESTS, QUEUE_VIEWS } from "./queueViews.js";
 import { buildContainsPattern } from "./search.js";
+import { listActiveStaff } from "./users.js";
 
 const FLAG_COLUMNS = Object.entries(QUEUE_VIEWS)
     .filter(([, { since }]) => since)
@@ -69,6 +70,12 @@ export const countQueueEntries = (db, staffId) => {
         ...Object.entries(QUEUE_VIEWS).map(([id, { condition }]) => selectCount(id, condition)),
         ...LIVE_STATUSES.map((status) => selectCount(status, buildStatusCondition(status))),
     ]);
+};
+
+/** Returns the assignee's id, or the whole team's ids if the campaign has no assignee. */
+export const listResponderIds = async (db, campaignId) => {
+    const { assignee_id } = await findQueueEntry(db, campaignId);
+    return assignee_id ? [assignee_id] : (await listActiveStaff(db)).map(({ id }) => id);
 };
 
 /** Leaves updated_at alone, because the artist sees that column. */

@@ -11,8 +11,7 @@ import {
 } from "../models/campaignRequests.js";
 import { lockCampaign } from "../models/campaigns.js";
 import { enqueueJob } from "../models/jobs.js";
-import { findQueueEntry } from "../models/queue.js";
-import { listActiveStaff } from "../models/users.js";
+import { listResponderIds } from "../models/queue.js";
 import { stopCampaign } from "./staffTransitions.js";
 import { addTimelineNote } from "./timeline.js";
 
@@ -30,15 +29,6 @@ const assertRequestAllowed = async (trx, campaign, kind) => {
     }
     if ((await countOpenRequests(trx, campaign.id, kind)) >= MAX_OPEN_REQUESTS[kind]) {
         throw new ConflictError(LIMIT_MESSAGES[kind]);
-    }
-};
-
-/** Notifies the assignee, or all staff if there is none. */
-const enqueueStaffNotices = async (trx, request) => {
-    const { assignee_id } = await findQueueEntry(trx, request.campaign_id);
-    const recipients = assignee_id ? [{ id: assignee_id }] : await listActiveStaff(trx);
-    for (const { id } of recipients) {
-        await enqueueJob(trx, "sendRequestNotice", { requestId: request.id, staffId: id });
     }
 };
 
@@ -65,7 +55,9 @@ export const openRequest = ({ db }, campaignId, { fields, idempotencyKey }) =>
             campaign_id: campaignId,
             idempotency_key: idempotencyKey,
         });
-        await enqueueStaffNotices(trx, request);
+        for (const staffId of await listResponderIds(trx, campaignId)) {
+            await enqueueJob(trx, "sendRequestNotice", { requestId: request.id, staffId });
+        }
         return request;
     });
 

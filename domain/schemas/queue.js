@@ -3,7 +3,7 @@ import { QUEUE_VIEW_IDS } from "../queue.js";
 import { campaignQuerySchema } from "./campaigns.js";
 import { idSchema } from "./fields.js";
 
-export const queueViewSchema = z.enum(QUEUE_VIEW_IDS, "Choose a valid view.");
+const queueViewSchema = z.enum(QUEUE_VIEW_IDS, "Choose a valid view.");
 
 export const queueQuerySchema = campaignQuerySchema.extend({ view: queueViewSchema.optional() });
 

@@ -58,7 +58,7 @@ const RequestButtons = ({ requests = [], onPress }) => (
 
 /** A campaign's change and stop requests. The artist makes them here, and staff decide them. */
 const RequestsCard = ({ campaign }) => {
-    const isStaff = useSession().user.role === "staff";
+    const { isStaff } = useSession();
     const requests = useRequests(campaign);
     const replacementLink = useReplacementLink(campaign);
     // Held here, so that a dialog keeps its text when a poll removes the button that opened it.

@@ -2,12 +2,13 @@ import { formatCents } from "@cuebrief/domain/money";
 import { isRefundDueEditable } from "@cuebrief/domain/refundDue";
 import { isFullyRefunded, listNextStatuses } from "@cuebrief/domain/statuses";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { api } from "../../api/client";
 import { useDisclosure } from "../../hooks/useDisclosure";
+import { sharedStyles } from "../../theme/sharedStyles";
 import ActionButton from "../common/ActionButton";
 import Notice from "../feedback/Notice";
 import OfflineHint from "../feedback/OfflineHint";
-import ButtonRow from "../layout/ButtonRow";
 import ConversationButton from "../messages/ConversationButton";
 import OutcomeDialog from "./OutcomeDialog";
 import TransitionDialog, { TRANSITION_PROMPTS } from "./TransitionDialog";
@@ -17,7 +18,7 @@ const StaffActions = ({ campaign }) => {
     // Held here, so that the dialog keeps its note when a colleague's change removes its button.
     const [toStatus, setToStatus] = useState(null);
     const refundDialog = useDisclosure();
-    // Reversed, because a ButtonRow's main button is its last.
+    // Reversed, so that the main button comes last.
     const nextStatuses = listNextStatuses(campaign.status, "staff").reverse();
 
     return (
@@ -35,28 +36,36 @@ const StaffActions = ({ campaign }) => {
                     message={`Refund ${formatCents(campaign.refund_owed_cents)} in Stripe. It's recorded here as soon as Stripe reports it.`}
                 />
             )}
-            <ButtonRow>
-                <ConversationButton campaign={campaign} />
+            <View style={sharedStyles.wrappingRow}>
+                <View style={styles.buttonGroup}>
+                    <ConversationButton campaign={campaign} />
+                </View>
                 {isRefundDueEditable(campaign) && (
                     <ActionButton
                         mode="outlined"
                         label="Change refund"
                         needsConnection
                         onPress={refundDialog.open}
+                        style={styles.buttonGroup}
                     />
                 )}
-                {nextStatuses.map((status) => (
-                    <ActionButton
-                        key={status}
-                        mode={status === "rejected" ? "outlined" : "contained"}
-                        label={TRANSITION_PROMPTS[status].submitLabel}
-                        isDestructive={status === "rejected"}
-                        disabled={status === "active" && isFullyRefunded(campaign)}
-                        needsConnection
-                        onPress={() => setToStatus(status)}
-                    />
-                ))}
-            </ButtonRow>
+                {nextStatuses.length > 0 && (
+                    <View style={[sharedStyles.row, styles.buttonGroup]}>
+                        {nextStatuses.map((status) => (
+                            <ActionButton
+                                key={status}
+                                mode={status === "rejected" ? "outlined" : "contained"}
+                                label={TRANSITION_PROMPTS[status].submitLabel}
+                                isDestructive={status === "rejected"}
+                                disabled={status === "active" && isFullyRefunded(campaign)}
+                                needsConnection
+                                onPress={() => setToStatus(status)}
+                                style={sharedStyles.fill}
+                            />
+                        ))}
+                    </View>
+                )}
+            </View>
             <OfflineHint action="change this campaign" />
             {toStatus && (
                 <TransitionDialog
@@ -82,3 +91,7 @@ const StaffActions = ({ campaign }) => {
 };
 
 export default StaffActions;
+
+const styles = StyleSheet.create({
+    buttonGroup: { flexGrow: 1, flexBasis: 240 },
+});

@@ -26,7 +26,7 @@ export const TRANSITION_PROMPTS = {
     },
     completed: {
         title: "Complete this campaign?",
-        message: "Do this once the ads are off. A completed campaign can't be restarted.",
+        message: "Do this once the ads are off. It can't be undone.",
         submitLabel: "Complete",
         suggestedNote: "Your campaign has finished. Thanks for promoting with us.",
     },

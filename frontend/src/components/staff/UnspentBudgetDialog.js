@@ -4,10 +4,10 @@ import { getUnspentCents } from "@cuebrief/domain/refundDue";
 import { useBusinessDetails } from "../../hooks/agency";
 import { useBudget } from "../../hooks/reports";
 import ActionButton from "../common/ActionButton";
+import Caption from "../common/Caption";
 import ModalDialog from "../dialogs/ModalDialog";
 import Notice from "../feedback/Notice";
 import QueryState, { hasVisibleData } from "../feedback/QueryState";
-import DetailRow from "../layout/DetailRow";
 import OutcomeDialog from "./OutcomeDialog";
 
 const SpendNotice = ({ budget }) =>
@@ -15,7 +15,7 @@ const SpendNotice = ({ budget }) =>
         <Notice
             icon="cash-refund"
             title={`Unspent budget: ${formatCents(getUnspentCents(budget))}`}
-            message={`Reports show ${formatCents(budget.spent_cents)} of ${formatCents(budget.budget_cents)} spent, as of ${formatDate(budget.as_of)}.`}
+            message={`${formatCents(budget.spent_cents)} of ${formatCents(budget.budget_cents)} spent, as of ${formatDate(budget.as_of)}.`}
         />
     ) : (
         <Notice
@@ -50,7 +50,7 @@ const UnspentBudgetDialog = ({ campaign, isStopping = false, children, ...dialog
         <OutcomeDialog campaign={campaign} defaultRefundCents={defaultRefundCents} {...dialogProps}>
             {children}
             <SpendNotice budget={budget.data} />
-            <DetailRow isStacked label="Your policy" value={business?.unspent_budget_policy} />
+            {business && <Caption>Your policy: {business.unspent_budget_policy}</Caption>}
         </OutcomeDialog>
     );
 };

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useIsWide } from "../../hooks/useIsWide";
 import { sharedStyles } from "../../theme/sharedStyles";
-import { colors, radii, sizes } from "../../theme/tokens";
+import { colors, radii, sizes, spacing } from "../../theme/tokens";
 import Selectable from "../common/Selectable";
 
 /** A queue view and its `count`, which is undefined until it loads. */
@@ -39,11 +39,11 @@ export default ViewTile;
 const styles = StyleSheet.create({
     tile: {
         flexGrow: 1,
-        minWidth: 64,
+        minWidth: sizes.touchTarget,
         minHeight: sizes.touchTarget,
         alignItems: "center",
         justifyContent: "center",
-        padding: 6,
+        padding: spacing.xs,
         borderRadius: radii.md,
     },
     selected: { borderColor: colors.primary, backgroundColor: colors.primary },
