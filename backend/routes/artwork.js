@@ -5,6 +5,7 @@ import {
 } from "@cuebrief/domain/schemas/artwork";
 import { pageQuerySchema } from "@cuebrief/domain/schemas/fields";
 import * as artwork from "../controllers/artwork.js";
+import { limitRequests } from "../middleware/rateLimit.js";
 import { receiveFile } from "../middleware/upload.js";
 import { findArtwork } from "../models/artwork.js";
 import { campaignResource } from "./resources.js";
@@ -12,6 +13,10 @@ import { campaignResource } from "./resources.js";
 const imageResource = { name: "image", find: findArtwork };
 
 const receiveImage = receiveFile(MAX_ARTWORK_BYTES);
+
+const limitUploads = limitRequests([
+    { name: "artwork-upload", maxCount: 100, windowMinutes: 60, keyFields: ["userId"] },
+]);
 
 export default [
     {
@@ -30,6 +35,7 @@ export default [
         access: "artist",
         resource: campaignResource,
         bodyParser: receiveImage,
+        rateLimit: limitUploads,
         handler: artwork.uploadCampaignArtwork,
     },
     {
@@ -56,6 +62,7 @@ export default [
         summary: "Upload an image for a brief that is not saved yet",
         access: "artist",
         bodyParser: receiveImage,
+        rateLimit: limitUploads,
         handler: artwork.uploadDraftArtwork,
     },
     {

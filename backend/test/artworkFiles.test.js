@@ -98,6 +98,13 @@ describe("refusing an upload", () => {
 
         expect([status, body.message]).toEqual([413, expect.stringContaining("10 MB")]);
     });
+
+    test("answers 429 after 100 uploads in an hour", async ({ artist }) => {
+        for (let count = 0; count < 100; count++)
+            await requestUpload(artist, null, Buffer.from("x"));
+
+        expect((await requestUpload(artist, null, await createPng())).status).toBe(429);
+    });
 });
 
 describe("serving an image", () => {

@@ -5,6 +5,8 @@ import sharp from "sharp";
 const MAX_MEGAPIXELS = 52;
 const MAX_EDGE_PIXELS = 4_096;
 const THUMBNAIL_EDGE_PIXELS = 320;
+// Optimised coding would hold the whole image in memory to save a few percent of its size.
+const JPEG_OPTIONS = { quality: 92, optimiseCoding: false };
 
 const UNREADABLE = { error: "We can't read that file. Use a JPEG, PNG, WebP or HEIC image." };
 const TOO_MANY_PIXELS = {
@@ -54,7 +56,7 @@ const encodeImage = async (image, sourceFormat) => {
     const encoder =
         sourceFormat === "png"
             ? image.png({ adaptiveFiltering: true })
-            : image.flatten({ background: "white" }).jpeg({ quality: 92 });
+            : image.flatten({ background: "white" }).jpeg(JPEG_OPTIONS);
     const { data: content, info } = await shrinkToFit(encoder, MAX_EDGE_PIXELS).toBuffer({
         resolveWithObject: true,
     });
