@@ -1,6 +1,9 @@
 import { MAX_ARTWORK_BYTES, MAX_ARTWORK_COUNT, TOO_MANY_IMAGES } from "@cuebrief/domain/artwork";
 import { randomUUID } from "expo-crypto";
-import { launchImageLibraryAsync } from "expo-image-picker";
+import {
+    launchImageLibraryAsync,
+    UIImagePickerPreferredAssetRepresentationMode,
+} from "expo-image-picker";
 import { useState } from "react";
 import { uploadFile } from "../api/upload";
 import { useToast } from "../context/ToastContext";
@@ -44,6 +47,9 @@ export const useArtworkUploader = (path, onUploaded) => {
             mediaTypes: ["images"],
             allowsMultipleSelection: selectionLimit > 1,
             selectionLimit,
+            // iOS then converts HEIC to JPEG itself, which keeps the photo's colour profile.
+            preferredAssetRepresentationMode:
+                UIImagePickerPreferredAssetRepresentationMode.Compatible,
         }).catch(() => {
             showToast("We couldn't open that file as an image.");
             return { assets: null };

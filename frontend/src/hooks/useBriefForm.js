@@ -28,14 +28,14 @@ const useDraftSync = ({ getValues, subscribe }, baseline, stepIndex, updateDraft
 };
 
 // React Hook Form revalidates on change only after a submit, and Next is not one.
-const useRevalidation = ({ getFieldState, trigger, watch }) => {
+const useRevalidation = ({ getFieldState, subscribe, trigger }) => {
     useEffect(() => {
-        const { unsubscribe } = watch((_values, { name }) => {
+        const revalidateField = ({ name }) => {
             if (!name) return;
             if (LIVE_FIELD_NAMES.includes(name) || getFieldState(name).invalid) trigger(name);
-        });
-        return unsubscribe;
-    }, [getFieldState, trigger, watch]);
+        };
+        return subscribe({ formState: { values: true }, callback: revalidateField });
+    }, [getFieldState, subscribe, trigger]);
 };
 
 /**

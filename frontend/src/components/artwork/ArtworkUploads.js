@@ -11,18 +11,24 @@ import ListRow from "../layout/ListRow";
 
 const LIMITS = `Up to ${MAX_ARTWORK_COUNT} images, ${MAX_ARTWORK_BYTES / MEGABYTE} MB each`;
 
+// A file that is too large or unreadable would fail in the same way again.
+const isRetryable = ({ asset, error }) =>
+    !(asset.fileSize > MAX_ARTWORK_BYTES || error.status === 413 || error.status === 422);
+
 const UploadStatus = ({ upload, uploader }) => {
     const fileName = upload.asset.fileName ?? "your image";
 
     if (upload.error) {
         return (
             <Notice tone="danger" title={`Couldn't add ${fileName}`} message={upload.error.message}>
-                <ActionButton
-                    mode="outlined"
-                    label="Retry"
-                    needsConnection
-                    onPress={() => uploader.sendUpload(upload)}
-                />
+                {isRetryable(upload) && (
+                    <ActionButton
+                        mode="outlined"
+                        label="Retry"
+                        needsConnection
+                        onPress={() => uploader.sendUpload(upload)}
+                    />
+                )}
                 <ActionButton
                     mode="text"
                     label="Dismiss"

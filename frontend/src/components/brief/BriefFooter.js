@@ -23,10 +23,12 @@ const LiveTotal = ({ form, packages, savedTotalCents }) => {
     const isChanged = savedTotalCents !== undefined && savedTotalCents !== total_cents;
     return (
         <>
-            <Caption>
-                {isChanged ? `Was ${formatCents(savedTotalCents)}` : "Total with fee"}
+            <Caption numberOfLines={1}>
+                {isChanged ? `Was ${formatCents(savedTotalCents)}` : adPackage.name}
             </Caption>
-            <Text variant="titleMedium">{formatCents(total_cents)}</Text>
+            <Text variant="titleMedium">
+                {formatCents(total_cents)} <Caption>total</Caption>
+            </Text>
         </>
     );
 };

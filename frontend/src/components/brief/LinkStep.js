@@ -1,8 +1,9 @@
 import { selectDestination } from "@cuebrief/domain/briefForm";
 import { DESTINATION_IDS, DESTINATIONS } from "@cuebrief/domain/destinations";
 import { useWatch } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
+import { useIsWide } from "../../hooks/useIsWide";
 import { sharedStyles } from "../../theme/sharedStyles";
 import { spacing } from "../../theme/tokens";
 import DestinationIcon from "../campaigns/DestinationIcon";
@@ -11,8 +12,12 @@ import SectionCard from "../layout/SectionCard";
 import ContentLinkField from "./ContentLinkField";
 import OptionTile from "./OptionTile";
 
+const MIN_TILE_WIDTH = 72;
+
 const LinkStep = ({ form, packages, registerField }) => {
     const destination = useWatch({ control: form.control, name: "destination" });
+    const { fontScale } = useWindowDimensions();
+    const tileSize = { flexBasis: useIsWide() ? 0 : "30%", minWidth: MIN_TILE_WIDTH * fontScale };
 
     const changeDestination = (id) =>
         form.setFields(selectDestination(form.getValues(), id, packages));
@@ -26,7 +31,7 @@ const LinkStep = ({ form, packages, registerField }) => {
                         label={DESTINATIONS[id].label}
                         isSelected={id === destination}
                         onPress={() => changeDestination(id)}
-                        style={styles.tile}
+                        style={[styles.tile, tileSize]}
                         contentStyle={styles.tileContent}
                     >
                         <DestinationIcon destination={id} size={36} />
@@ -55,6 +60,6 @@ const LinkStep = ({ form, packages, registerField }) => {
 export default LinkStep;
 
 const styles = StyleSheet.create({
-    tile: { flexGrow: 1, minWidth: 96 },
+    tile: { flexGrow: 1, paddingHorizontal: 0 },
     tileContent: { alignItems: "center", gap: spacing.xs },
 });

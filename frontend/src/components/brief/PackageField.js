@@ -30,7 +30,7 @@ const PackageOption = ({ adPackage, ...tileProps }) => {
                 <Text variant="titleMedium">{total}</Text>
             </View>
             <View style={styles.line}>
-                <Caption>{dayRange}</Caption>
+                <Caption style={styles.dayRange}>{dayRange}</Caption>
                 <Caption>{breakdown}</Caption>
             </View>
         </OptionTile>
@@ -56,7 +56,7 @@ const PackageField = ({ form, packages }) => {
         <FieldFrame
             label="Package"
             error={fieldState.error?.message}
-            hint="The budget buys ads, and the fee pays the team to run them."
+            hint="The budget buys ads. The fee pays the team."
         >
             <View role="radiogroup" aria-label="Package" style={styles.options}>
                 {packages.map((adPackage) => (
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     options: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
     fullWidth: { width: "100%" },
     halfWidth: { flexGrow: 1, flexBasis: "45%" },
+    dayRange: { minWidth: 68 },
     line: {
         flexDirection: "row",
         flexWrap: "wrap",

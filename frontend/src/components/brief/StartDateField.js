@@ -16,7 +16,7 @@ const StartDateField = ({ form }) => {
                 form={form}
                 name="preferred_start_date"
                 label="Preferred start date (optional)"
-                hint={startDate ? undefined : "Without a date, the team starts as soon as it can."}
+                hint={startDate ? undefined : "Leave it empty to start as soon as possible."}
                 minimumDate={getToday()}
                 isClearable
             />
