@@ -25,9 +25,7 @@ export const listPaymentAlerts = (db, page) => {
             "alerts.amount_cents",
             "alerts.created_at",
             db.raw("coalesce(alerts.currency, payments.currency) as currency"),
-            "payments.provider_intent_id",
             "payments.campaign_id",
-            "campaigns.title as campaign_title",
             "campaigns.reference as campaign_reference",
         );
     return selectPage(query, OLDEST_FIRST, page);

@@ -4,7 +4,7 @@ export const FAKE_SHEET_OPTIONS = { bypassCSP: true };
 export const openPaymentSheet = (page) => page.getByRole("button", { name: /^Pay \$/ }).click();
 
 /** Presses Pay on Checkout, then the fake sheet's "success" or "decline" card. */
-export const payWithTestCard = async (page, cardName = "success") => {
+export const payWithTestCard = async (page, cardName) => {
     await openPaymentSheet(page);
     await page.getByRole("button", { name: `Test ${cardName} card` }).click();
 };

@@ -11,19 +11,23 @@ import Caption from "../common/Caption";
 import IconTile from "../common/IconTile";
 import PressableCard from "../layout/PressableCard";
 
-const INCOMING_APPEARANCE = { icon: "arrow-bottom-left", tone: "success" };
-const OUTGOING_APPEARANCE = { icon: "arrow-top-right", tone: "accent" };
+const KIND_APPEARANCES = {
+    payment: { icon: "arrow-bottom-left", tone: "success" },
+    refund: { icon: "arrow-top-right", tone: "accent" },
+    refund_reversal: { icon: "arrow-u-left-top", tone: "warning" },
+    chargeback: { icon: "bank-outline", tone: "danger" },
+    chargeback_reversal: { icon: "bank-outline", tone: "success" },
+};
 
 const AccountingEntryCard = ({ entry }) => {
     const navigation = useNavigation();
-    const appearance = entry.net_cents > 0 ? INCOMING_APPEARANCE : OUTGOING_APPEARANCE;
 
     return (
         <PressableCard
             onPress={() => navigation.navigate("StaffCampaign", { id: entry.campaign_id })}
         >
             <View style={sharedStyles.spacedRow}>
-                <IconTile {...appearance} size={36} />
+                <IconTile {...KIND_APPEARANCES[entry.kind]} size={36} />
                 <View style={sharedStyles.fill}>
                     <View style={sharedStyles.row}>
                         <Text variant="labelLarge" style={sharedStyles.fill}>

@@ -21,7 +21,7 @@ const AlertRow = ({ alert }) => {
             icon="alert-outline"
             tone="danger"
             title={`${title} ${amount}`}
-            description={`${alert.campaign_title} · ${formatDate(alert.created_at)}\n${instruction}`}
+            description={`${alert.campaign_reference} · ${formatDate(alert.created_at)}\n${instruction}`}
             onPress={() => navigation.navigate("StaffCampaign", { id: alert.campaign_id })}
         />
     );

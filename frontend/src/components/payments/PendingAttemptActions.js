@@ -1,7 +1,9 @@
 import { ALREADY_CHARGED_MESSAGE, isClosedUnpaid } from "@cuebrief/domain/payments";
+import { View } from "react-native";
 import { useToast } from "../../context/ToastContext";
 import { useAbandonPayment } from "../../hooks/payments";
 import { useDisclosure } from "../../hooks/useDisclosure";
+import { useIsWide } from "../../hooks/useIsWide";
 import { sharedStyles } from "../../theme/sharedStyles";
 import ActionButton from "../common/ActionButton";
 import Caption from "../common/Caption";
@@ -11,6 +13,7 @@ import ButtonRow from "../layout/ButtonRow";
 
 const PendingAttemptActions = ({ payment, onResume }) => {
     const showToast = useToast();
+    const isWide = useIsWide();
     const dialog = useDisclosure();
     const abandonment = useAbandonPayment(payment.id, {
         onSuccess: (updatedPayment) => {
@@ -20,19 +23,26 @@ const PendingAttemptActions = ({ payment, onResume }) => {
 
     return (
         <>
-            <Caption style={sharedStyles.centeredText}>
-                A payment is in progress, so editing is paused.
-            </Caption>
-            <ButtonRow>
-                <ActionButton
-                    compact
-                    mode="outlined"
-                    label="Discard attempt"
-                    needsConnection
-                    onPress={dialog.open}
-                />
-                <ActionButton compact label="Resume payment" needsConnection onPress={onResume} />
-            </ButtonRow>
+            <View style={isWide ? sharedStyles.row : sharedStyles.tightStack}>
+                <Caption style={isWide ? sharedStyles.fill : sharedStyles.centeredText}>
+                    A payment is in progress, so editing is paused.
+                </Caption>
+                <ButtonRow>
+                    <ActionButton
+                        compact={!isWide}
+                        mode="outlined"
+                        label="Discard attempt"
+                        needsConnection
+                        onPress={dialog.open}
+                    />
+                    <ActionButton
+                        compact={!isWide}
+                        label="Resume payment"
+                        needsConnection
+                        onPress={onResume}
+                    />
+                </ButtonRow>
+            </View>
             <OfflineHint action="resume or discard it" />
             {dialog.isOpen && (
                 <ConfirmDialog
