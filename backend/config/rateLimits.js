@@ -34,3 +34,7 @@ export const CONFIRMATION_MAIL_LIMITS = defineLimits("confirmation-mail", [
 export const INVITATION_MAIL_LIMITS = defineLimits("invitation-mail", [
     { keyFields: ["userId"], maxCount: 100, windowMinutes: 60 },
 ]);
+
+export const DELETION_REQUEST_LIMITS = defineLimits("deletion-request", [
+    { keyFields: ["userId"], maxCount: 10, windowMinutes: 60 },
+]);

@@ -8,3 +8,13 @@ export const hasPaidCampaign = async (db, userId) => {
         .first("id");
     return Boolean(campaign);
 };
+
+/** Takes lockCampaign's lock on each of the user's campaigns. Returns their ids. */
+export const lockOwnedCampaigns = (trx, userId) =>
+    trx("campaigns").where({ user_id: userId }).orderBy("id").forNoKeyUpdate().pluck("id");
+
+export const listOwnedReportIds = (db, userId) =>
+    db("reports")
+        .join("campaigns", "campaigns.id", "campaign_id")
+        .where({ user_id: userId })
+        .pluck("reports.id");

@@ -1,8 +1,8 @@
 import { ConflictError, ValidationError } from "../errors.js";
-import { removeJobs } from "../models/jobRemoval.js";
 import { enqueueJob } from "../models/jobs.js";
 import { findUser, lockUser, updateUser } from "../models/users.js";
 import {
+    ACCOUNT_CODE_PURPOSES,
     consumeCode,
     createInvalidCodeError,
     enqueueCodeMail,
@@ -16,10 +16,6 @@ import {
     replaceCredentials,
 } from "./credentials.js";
 import { hashPassword } from "./passwords.js";
-
-const ACCOUNT_CODE_PURPOSES = ["reset", "confirmation"];
-
-const buildAlertKeyPrefix = (userId) => `email-change:${userId}:`;
 
 // Not a 401, which would sign the app out.
 const createWrongPasswordError = () =>
@@ -65,9 +61,9 @@ export const changeEmail = async ({ db }, userId, { email, ...proof }) => {
         await revokeCodes(trx, user.email, ACCOUNT_CODE_PURPOSES);
         await enqueueCodeMail(trx, { email, purpose: "confirmation" });
         if (user.email_confirmed_at) {
-            const payload = { oldEmail: user.email, newEmail: email };
-            const jobKey = buildAlertKeyPrefix(userId) + user.email;
-            await enqueueJob(trx, "sendEmailChangeAlert", payload, { jobKey });
+            // Deleting the account finds this job by userId.
+            const payload = { userId, oldEmail: user.email, newEmail: email };
+            await enqueueJob(trx, "sendEmailChangeAlert", payload);
         }
         return updatedUser;
     });
@@ -87,10 +83,4 @@ export const confirmEmail = async ({ db }, userId, code) => {
         await consumeCode(trx, storedCode);
         return updateUser(trx, userId, { email_confirmed_at: trx.fn.now() });
     });
-};
-
-/** Deletes the codes and queued jobs that hold an email address of `user`. */
-export const discardAccountMail = async (trx, user) => {
-    await revokeCodes(trx, user.email, ACCOUNT_CODE_PURPOSES);
-    await removeJobs(trx, buildAlertKeyPrefix(user.id));
 };

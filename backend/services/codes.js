@@ -4,12 +4,15 @@ import { CODE_LENGTH } from "@cuebrief/domain/schemas/auth";
 import { add } from "date-fns/add";
 import { formatDuration } from "date-fns/formatDuration";
 import { ValidationError } from "../errors.js";
-import { removeJobs } from "../models/jobRemoval.js";
+import { removeJob } from "../models/jobRemoval.js";
 import { enqueueJob } from "../models/jobs.js";
 import { claimCodeAttempt, deleteCode, upsertCode } from "../models/mailedCodes.js";
 import { buildCodeMail } from "./mail/codeMail.js";
 import { sendMail } from "./mail/delivery.js";
 import { hashPassword, verifyPassword } from "./passwords.js";
+
+/** The purposes whose codes are revoked when an account leaves its address. */
+export const ACCOUNT_CODE_PURPOSES = ["reset", "confirmation"];
 
 const MAX_ATTEMPT_COUNT = 5;
 const LIFETIMES = { reset: { minutes: 30 }, confirmation: { hours: 24 }, invitation: { days: 7 } };
@@ -66,6 +69,6 @@ export const consumeCode = async (trx, storedCode) => {
 export const revokeCodes = async (trx, email, purposes) => {
     for (const purpose of purposes) {
         await deleteCode(trx, { email, purpose });
-        await removeJobs(trx, buildJobKey({ email, purpose }));
+        await removeJob(trx, buildJobKey({ email, purpose }));
     }
 };

@@ -1,12 +1,12 @@
 import { describe, expect } from "vitest";
 import { hashPassword } from "../services/passwords.js";
 import {
-    commitOnceBlocking,
     isSignedIn,
     listTablesContaining,
     NEW_PASSWORD,
     requestSignIn,
     sendConcurrently,
+    sendDuringTransaction,
     signUpArtist,
 } from "./support/accounts.js";
 import { createArtist, createClient, PASSWORD, readData } from "./support/factories.js";
@@ -90,13 +90,14 @@ describe("signing in", () => {
         server,
         artist,
     }) => {
-        const trx = await server.db.transaction();
-        await trx("users").update({ password_hash: await hashPassword(NEW_PASSWORD) });
+        const passwordHash = await hashPassword(NEW_PASSWORD);
+        const request = requestSignIn(server, artist.user.email);
 
-        const statusPromise = requestSignIn(server, artist.user.email).then(({ status }) => status);
-        await commitOnceBlocking(server, trx);
+        const { status } = await sendDuringTransaction(server, request, (trx) =>
+            trx("users").update({ password_hash: passwordHash }),
+        );
 
-        expect(await statusPromise).toBe(401);
+        expect(status).toBe(401);
     });
 });
 

@@ -2,10 +2,10 @@ import { describe, expect } from "vitest";
 import { listActiveAdmins } from "../models/users.js";
 import { setAdminFlag } from "../services/team.js";
 import {
-    commitOnceBlocking,
     fetchResetCode,
     isSignedIn,
     requestSignIn,
+    sendDuringTransaction,
     submitResetCode,
 } from "./support/accounts.js";
 import { createCampaign, createStaff } from "./support/factories.js";
@@ -97,13 +97,13 @@ describe("the last admin", () => {
 
     test("stays when two admins remove each other at once", async ({ server, admin }) => {
         const otherAdmin = await createStaff(server, { is_admin: true });
-        const trx = await server.db.transaction();
-        await setAdminFlag({ db: trx }, admin.user.id, false);
+        const request = requestDeactivation(admin, otherAdmin);
 
-        const statusPromise = requestDeactivation(admin, otherAdmin).then(({ status }) => status);
-        await commitOnceBlocking(server, trx);
+        const { status } = await sendDuringTransaction(server, request, (trx) =>
+            setAdminFlag({ db: trx }, admin.user.id, false),
+        );
 
-        expect(await statusPromise).toBe(409);
+        expect(status).toBe(409);
         expect(await listActiveAdmins(server.db)).toHaveLength(1);
     });
 });

@@ -5,24 +5,23 @@ const MAILS_BY_PURPOSE = {
     reset: {
         subject: "Reset your password",
         instruction: "Enter this code in Cuebrief to choose a new password.",
-        disclaimer: "If you didn't ask for it, ignore this email. Your password stays the same.",
+        footnote: "If you didn't ask for it, ignore this email. Your password stays the same.",
     },
     confirmation: {
         subject: "Confirm your email address",
         instruction: "Enter this code in Cuebrief to get receipts and campaign updates here.",
-        disclaimer: "If you didn't give us this address, ignore this email.",
+        footnote: "If you didn't give us this address, ignore this email.",
         link: { label: "Open your account", path: buildScreenPath("Account") },
     },
     invitation: {
         subject: "You're invited to join the team",
         instruction: "Open the invitation, then enter this code to set up your Cuebrief account.",
-        disclaimer: "If you weren't expecting an invitation, ignore this email.",
+        footnote: "If you weren't expecting an invitation, ignore this email.",
         link: { label: "Open the invitation", path: buildScreenPath("AcceptInvitation") },
     },
 };
 
 export const buildCodeMail = ({ purpose, code, lifetime }) => {
-    const { subject, instruction, disclaimer, link } = MAILS_BY_PURPOSE[purpose];
-    const paragraphs = [`${instruction} It works once, for ${lifetime}.`, disclaimer];
-    return { subject, paragraphs, code, link };
+    const { instruction, ...mail } = MAILS_BY_PURPOSE[purpose];
+    return { ...mail, paragraphs: [`${instruction} It expires in ${lifetime}.`], code };
 };

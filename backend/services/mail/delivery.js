@@ -4,7 +4,7 @@ import { renderHtml, renderText } from "./template.js";
 
 /**
  * Sends one mail as text and HTML. A request enqueues a job that calls it, so a failure is retried.
- * `mail` is `{ subject, paragraphs, code?, link?: { label, path }, attachments? }`.
+ * `mail` is `{ subject, paragraphs, code?, link?: { label, path }, footnote?, attachments? }`.
  */
 export const sendMail = async ({ db, mailer, settings }, address, mail) => {
     const business = await findBusinessDetails(db);
@@ -29,6 +29,7 @@ export const sendNotice = async (context, userId, { isEssential = false, ...mail
     const user = await findUser(context.db, userId);
     const isReachable = user.email && user.email_confirmed_at && !user.deactivated_at;
     if (isReachable && (isEssential || user.notices_enabled)) {
-        await sendMail(context, user.email, mail);
+        const footnote = isEssential ? undefined : "You can turn these updates off in Account.";
+        await sendMail(context, user.email, { footnote, ...mail });
     }
 };

@@ -63,10 +63,25 @@ export const listTablesContaining = async ({ db }, text) => {
     return tableNames;
 };
 
-/** Waits until another connection is blocked by a lock, then commits `trx`, which holds it. */
-export const commitOnceBlocking = async ({ db }, trx) => {
+/**
+ * Runs `write(trx)`, sends `request`, and commits once the request waits for a lock that `trx`
+ * holds. Returns the response.
+ */
+export const sendDuringTransaction = async ({ db }, request, write) => {
     const conditions = { datname: db.raw("current_database()"), wait_event_type: "Lock" };
-    let blockedQuery;
-    while (!blockedQuery) blockedQuery = await db("pg_stat_activity").where(conditions).first();
-    await trx.commit();
+    let responsePromise;
+    await db.transaction(async (trx) => {
+        await write(trx);
+        responsePromise = Promise.resolve(request);
+        let blockedQuery;
+        while (!blockedQuery && !request.response) {
+            blockedQuery = await db("pg_stat_activity").where(conditions).first();
+        }
+    });
+    return responsePromise;
 };
+
+export const requestDeletion = (client) => readData(client.post("/account/deletion-request"));
+
+export const completeDeletion = (staff, { user }) =>
+    staff.post(`/staff/deletion-requests/${user.id}/complete`);
