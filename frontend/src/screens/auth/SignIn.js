@@ -39,7 +39,9 @@ const SignIn = ({ navigation }) => {
             <ActionButton
                 mode="text"
                 label="Forgot your password?"
-                onPress={() => navigation.navigate("PasswordReset")}
+                onPress={() =>
+                    navigation.navigate("PasswordReset", { email: form.getValues("email") })
+                }
             />
         </AuthScreen>
     );
