@@ -9,6 +9,14 @@ const createWorkerLogger = (logger) =>
         if (level === "warning") logger.warn(message);
     });
 
+// By default, losing the database while finishing a job stops the whole pool for good.
+const replaceExitedWorkerPlugin = {
+    name: "replaceExitedWorker",
+    worker: {
+        middleware: { poolWorkerPrematureExit: (_next, event) => event.replaceWithNewWorker() },
+    },
+};
+
 export const buildWorkerOptions = (context) => ({
     connectionString: context.settings.DATABASE_URL,
     concurrency: CONCURRENCY,
@@ -20,4 +28,9 @@ export const buildWorkerOptions = (context) => ({
     ),
 });
 
-export const startWorker = (context) => run({ ...buildWorkerOptions(context), crontab: CRONTAB });
+export const startWorker = (context) =>
+    run({
+        ...buildWorkerOptions(context),
+        crontab: CRONTAB,
+        preset: { plugins: [replaceExitedWorkerPlugin] },
+    });
