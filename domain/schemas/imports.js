@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { AD_PLATFORM_LABELS } from "../figures.js";
-import { centsSchema, dateSchema, idSchema } from "./fields.js";
+import { centsSchema, dateSchema, dollarInputSchema, idSchema } from "./fields.js";
 
 // No currency's unit is worth more, so a larger rate was entered the wrong way round.
 const MAX_RATE = 5;
@@ -10,34 +10,55 @@ const campaignIdSchema = idSchema.toLowerCase();
 
 const rateSchema = z.number(RATE_MESSAGE).positive(RATE_MESSAGE).max(MAX_RATE, RATE_MESSAGE);
 
-/** For forms: converts a typed rate. A rate has no thousands, so a comma is a decimal mark. */
-export const rateInputSchema = z
+// A rate has no thousands, so a comma in it is a decimal mark.
+const rateInputSchema = z
     .string()
     .transform((text) => Number(text.replace(",", ".")))
     .pipe(rateSchema);
 
+// "0.0" counts as empty, so that typing 0.000061 shows no error along the way.
+const allowEmptyInput = (inputSchema) =>
+    z
+        .string()
+        .transform((text) => (/^[\s0.,]*$/.test(text) ? null : text))
+        .pipe(inputSchema.nullable());
+
+/**
+ * Builds the schema of what a file does not say; `fields` are added or replace its own.
+ * `spend_cents` is the whole file's spend, and `rate` is dollars for one unit of its currency.
+ */
+const createDetailsSchema = (fields) =>
+    z
+        .object({
+            platform: z.enum(Object.keys(AD_PLATFORM_LABELS), "Choose an ad platform.").nullish(),
+            period_start: dateSchema.nullish(),
+            period_end: dateSchema.nullish(),
+            spend_cents: centsSchema.nullish(),
+            rate: rateSchema.nullish(),
+            ...fields,
+        })
+        .refine(({ period_start, period_end }) => !(period_start > period_end), {
+            path: ["period_end"],
+            message: "The last day can't be before the first.",
+        })
+        .refine(
+            ({ spend_cents, rate }) => !(spend_cents && rate),
+            "Give the dollar amount or the rate, not both.",
+        );
+
+export const importDetailsFormSchema = createDetailsSchema({
+    spend_cents: allowEmptyInput(dollarInputSchema),
+    rate: allowEmptyInput(rateInputSchema),
+});
+
 /** A null `campaign_id` skips the ad campaign whose `key` the preview gave. */
 const matchSchema = z.object({ key: z.string(), campaign_id: campaignIdSchema.nullable() });
 
-/**
- * What staff decide about a file. `campaign_id` limits the import to one campaign. The platform and
- * period apply only if the file has none. `spend_cents` is the whole file's spend in dollars, and
- * `rate` is dollars for one unit of its currency; they apply only if the file is not in dollars.
- */
-const choicesSchema = z
-    .object({
-        campaign_id: campaignIdSchema.nullish(),
-        platform: z.enum(Object.keys(AD_PLATFORM_LABELS), "Choose an ad platform.").nullish(),
-        period_start: dateSchema.nullish(),
-        period_end: dateSchema.nullish(),
-        spend_cents: centsSchema.nullish(),
-        rate: rateSchema.nullish(),
-        matches: z.array(matchSchema).default([]),
-    })
-    .refine(
-        ({ spend_cents, rate }) => !(spend_cents && rate),
-        "Give the dollar amount or the rate, not both.",
-    );
+/** `campaign_id` limits the import to one campaign. */
+const choicesSchema = createDetailsSchema({
+    campaign_id: campaignIdSchema.nullish(),
+    matches: z.array(matchSchema).default([]),
+});
 
 const parseJson = (text, ctx) => {
     try {

@@ -38,7 +38,8 @@ const listLosses = (report, changes, { hasDays, hasRegions }) => [
 ];
 
 /** Lists what staff should check before they confirm a planned draft. None of it blocks the import. */
-export const listDraftWarnings = ({ campaign, report, changes }, reports, adExport) => {
+export const listDraftWarnings = (plan, reports, adExport) => {
+    const { campaign, adCampaigns, report, changes } = plan;
     if (!changes) return [];
     const draft = { id: "", ...report, ...changes, created_at: new Date() };
     const otherReports = reports.filter((other) => other !== report);
@@ -47,6 +48,7 @@ export const listDraftWarnings = ({ campaign, report, changes }, reports, adExpo
         findPublishError(campaign, draft, otherReports),
         describeReplacement(draft, otherReports),
         describeOverspend(campaign, draft, otherReports),
+        ...new Set(adCampaigns.map(({ hint }) => hint)),
         ...(report ? listLosses(report, changes, adExport) : []),
     ].filter(Boolean);
 };

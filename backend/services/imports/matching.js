@@ -11,6 +11,11 @@ const describeMissingMatch = ({ key, references }) => {
     return key === "" ? "The file doesn't say which campaign they are for." : null;
 };
 
+const describeChangedMatch = (previousCampaign, campaignId) =>
+    previousCampaign && previousCampaign.id !== campaignId
+        ? `Earlier imports gave this spend to ${previousCampaign.reference}. Check its reports.`
+        : null;
+
 /** Returns `{ source, campaignId }`, where a null id skips, or `{}` if staff must decide. */
 const decideMatch = ({ key, referencedId }, { chosenIds, rememberedIds, defaultId }) => {
     if (chosenIds.has(key)) return { source: "manual", campaignId: chosenIds.get(key) };
@@ -49,12 +54,15 @@ export const matchAdCampaigns = async (db, adCampaigns, platform, choices) => {
         const referencedId = references.length === 1 && idsByReference.get(references[0]);
         const match = { ...adCampaign, references, referencedId };
         const { source, campaignId } = decideMatch(match, { chosenIds, rememberedIds, defaultId });
+        const previousCampaign = campaignsById.get(rememberedIds.get(match.key));
         return {
             ...match,
             status: getMatchStatus(campaignId, onlyCampaignId),
             source: source ?? null,
             campaign: campaignsById.get(campaignId) ?? null,
-            hint: source ? null : describeMissingMatch(match),
+            hint: source
+                ? describeChangedMatch(previousCampaign, campaignId)
+                : describeMissingMatch(match),
         };
     });
 };

@@ -10,7 +10,7 @@ import { groupItems } from "./parser/grouping.js";
 import { buildReportFields, sumSpendCents } from "./reportFields.js";
 
 const readChosenPeriod = ({ period_start, period_end }) =>
-    period_start && period_start <= period_end ? { period_start, period_end } : null;
+    period_start && period_end ? { period_start, period_end } : null;
 
 /** Returns `{ topic: message }` for whatever must be settled before the import can be confirmed. */
 const findBlockers = ({ adExport, platform, period, spendCents, matches, groups }) => {

@@ -1,6 +1,7 @@
 import { addCalendarDays } from "@cuebrief/domain/dates";
 import { stringify } from "csv-stringify/sync";
 import writeXlsxFile from "write-excel-file/node";
+import { parseExport } from "../../services/imports/parser/parseExport.js";
 import { readData } from "./factories.js";
 
 const COUNTRIES = ["US", "GB", "CA", "AU", "DE", "FR", "BR", "MX", "NL", "SE"];
@@ -59,6 +60,8 @@ export const buildMetaRow = (name, spend, cells) => ({
     Impressions: 1_000,
     ...cells,
 });
+
+export const parseLines = (lines) => parseExport(Buffer.from(lines.join("\n")));
 
 const uploadExport = (client, path, file, choices) => {
     const request = client.post(path).attach("file", file, "export.csv");

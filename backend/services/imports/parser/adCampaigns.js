@@ -30,6 +30,12 @@ const createRegionGetter = ({ country, region }) => {
     return ({ cells }) => readRegion(cells[column.index]);
 };
 
+const buildNameKey = (cell) =>
+    readText(cell)
+        .toLowerCase()
+        .replace(/\p{Pd}/gu, "-")
+        .replace(/[‘’]/g, "'");
+
 const compareKeys = (a, b) => (a.key < b.key ? -1 : 1);
 
 /** Sums `rows` by `getKey(row)`. Returns `[{ key, figures }]`, sorted by key. */
@@ -44,9 +50,9 @@ export const buildBreakdown = (rows, getKey) =>
  * `digest` identifies the figures, whatever the file's format and row order.
  */
 export const summarizeAdCampaigns = (rows, columns, readDate) => {
-    const readName = memoizeByCell(readText);
-    const getName = ({ cells }) => readName(cells[columns.campaign?.index]);
-    const groups = groupItems(rows, (row) => getName(row).toLowerCase());
+    const getNameCell = ({ cells }) => cells[columns.campaign?.index];
+    const getKey = memoizeByCell(buildNameKey);
+    const groups = groupItems(rows, (row) => getKey(getNameCell(row)));
     if (groups.size > MAX_AD_CAMPAIGNS) throw new LimitError(MAX_AD_CAMPAIGNS, "ad campaigns");
 
     const getDay = createDayGetter(rows, columns, readDate);
@@ -59,7 +65,7 @@ export const summarizeAdCampaigns = (rows, columns, readDate) => {
             regions: getRegion ? buildBreakdown(group, getRegion) : [],
         };
         const digest = hash("sha256", JSON.stringify(content));
-        return { key, name: getName(group[0]), digest, ...content };
+        return { key, name: readText(getNameCell(group[0])), digest, ...content };
     });
     return {
         adCampaigns: adCampaigns.sort(compareKeys),

@@ -9,9 +9,8 @@ const HEADER_SEARCH_BYTES = 64 * 1_024;
 const parseCsv = (buffer, delimiter, options) =>
     parse(buffer, {
         bom: true,
-        delimiter,
-        // Allows a space before a quoted cell. It would also swallow the tab after an empty cell.
-        ltrim: delimiter !== "\t",
+        // Allows a space before a quoted cell. The trim options corrupt UTF-16 and swallow tabs.
+        delimiter: [`${delimiter} `, delimiter],
         record_delimiter: ["\r\n", "\n", "\r"],
         relax_column_count: true,
         ...options,

@@ -1,12 +1,13 @@
 import { hasActivity, summarizeAdCampaigns } from "./adCampaigns.js";
 import { readCsvSheets } from "./csv.js";
 import { readCurrency } from "./currency.js";
-import { matchesSums, sumRowFigures } from "./figureSums.js";
+import { sumRowFigures } from "./figureSums.js";
 import { FileError } from "./fileErrors.js";
 import { findHeader } from "./header.js";
 import { readPeriod } from "./period.js";
 import { listFileWarnings, listOmissions } from "./remarks.js";
 import { readRows } from "./rows.js";
+import { findTotalReach } from "./totalRows.js";
 
 const ZIP_SIGNATURE = Buffer.from("PK\x03\x04");
 
@@ -17,15 +18,6 @@ const readSheets = async (buffer) => {
     // Loaded on demand, so that a new worker answers a CSV sooner.
     const { readXlsxSheets } = await import("./xlsx.js");
     return readXlsxSheets(buffer);
-};
-
-/** Reach comes from one row that covers exactly `activeRows`, or it is null. */
-const findReach = (activeRows, totalRows, sums) => {
-    const coveringRow =
-        activeRows.length === 1
-            ? activeRows[0]
-            : totalRows.find(({ figures }) => matchesSums(figures, sums));
-    return coveringRow?.figures.reach || null;
 };
 
 /** Reads an ad platform's CSV or XLSX export. Throws a FileError if it cannot be read safely. */
@@ -46,7 +38,7 @@ export const parseExport = async (buffer) => {
     const currency = readCurrency(dataRows, columns);
     const activeRows = dataRows.filter(hasActivity);
     const sums = sumRowFigures(dataRows);
-    const reach = findReach(activeRows, totalRows, sums);
+    const reach = findTotalReach(activeRows, totalRows, sums);
 
     return {
         platform: header.platform,

@@ -1,6 +1,7 @@
 import { isBlank, memoizeByCell, readText } from "./cells.js";
 import { DATE_ORDERS, parseDate } from "./dates.js";
 import { CellError, RowError } from "./fileErrors.js";
+import { groupItems } from "./grouping.js";
 
 const RANGE_PATTERN = /^(?:[a-z ]+[:,] ?)*(.+?)(?: - | to | ?[–—~] ?)(.+)$/i;
 const DATE_FIX = "Write dates like 2027-01-31, or import the file as it was downloaded.";
@@ -61,7 +62,12 @@ const assertSameDates = (first, second, { rows, dateColumns }) => {
  */
 export const readPeriod = (titleRows, rows, columns) => {
     const dateColumns = [columns.day, columns.periodStart, columns.periodEnd].filter(Boolean);
-    const table = { titleRows, rows, columns, dateColumns };
+    // Thousands of rows share their dates, so the first of each kind stands for the rest.
+    const groups = groupItems(rows, ({ cells, isTotal }) =>
+        dateColumns.reduce((key, { index }) => `${key}\n${cells[index]}`, isTotal),
+    );
+    const distinctRows = Array.from(groups.values(), ([row]) => row);
+    const table = { titleRows, rows: distinctRows, columns, dateColumns };
     const interpretations = DATE_ORDERS.map((order) => interpretDates(order, table));
 
     const valid = interpretations.filter(({ error }) => !error);

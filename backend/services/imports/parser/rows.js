@@ -10,11 +10,10 @@ const MAX_NOTE_CELLS = 2;
 const isFilled = (cell = "") => cell !== "";
 
 /** Refuses a row whose cells may have moved to other columns, or been cut off. */
-const assertRowShapes = (rows, { columns, columnCount }) => {
-    const usedColumns = Object.values(columns);
+const assertRowShapes = (rows, figureColumns, { columnCount }) => {
     for (const row of rows) {
         const { cells } = row;
-        if (usedColumns.filter(({ name }) => cells.includes(name)).length > 1) {
+        if (figureColumns.some(({ index, name }) => cells[index] === name)) {
             throw new RowError(row, "starts a second table. Import each report as its own file.");
         }
         if (cells.length < columnCount) {
@@ -66,7 +65,7 @@ export const readRows = (sheet, header) => {
     }
 
     const listDataRows = () => rows.filter((row) => !row.isTotal);
-    assertRowShapes(listDataRows(), header);
+    assertRowShapes(listDataRows(), figureColumns, header);
     readFigures(rows, figureColumns, header);
     for (const row of findUnlabelledTotals(listDataRows(), header)) row.isTotal = true;
 

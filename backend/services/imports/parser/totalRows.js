@@ -49,9 +49,22 @@ export const findUnlabelledTotals = (rows, header) => {
 
     const sum = getMagnitude(sumRowFigures(labelledRows));
     const largest = labelledRows.reduce((max, row) => Math.max(max, getMagnitude(row.figures)), 0);
-    return rows.filter((row, index) => {
-        if (isLabelled(row)) return false;
-        const minimum = index === 0 && header.platform === "meta" ? largest : sum;
-        return !exceedsBeyondRounding(minimum, getMagnitude(row.figures));
-    });
+    const isTotal = (row) => {
+        const minimum = row === rows[0] && header.platform === "meta" ? largest : sum;
+        return !isLabelled(row) && !exceedsBeyondRounding(minimum, getMagnitude(row.figures));
+    };
+    // A total under the last labelled row can have smaller, partial totals around it.
+    const footerIndex = rows.findLastIndex(isLabelled) + 1;
+    const hasFooter = rows.slice(footerIndex).some(isTotal);
+    return rows.filter((row, index) => (index >= footerIndex ? hasFooter : isTotal(row)));
+};
+
+/** Returns the reach of one row that covers exactly `activeRows`, or null. */
+export const findTotalReach = (activeRows, totalRows, sums) => {
+    if (activeRows.length <= 1) return activeRows[0]?.figures.reach || null;
+    const summedReach = activeRows.reduce((sum, { figures }) => sum + figures.reach, 0);
+    // A total added under the rows in a spreadsheet sums every column, reach included.
+    const isSummed = (row) => row.number > activeRows[0].number && row.figures.reach >= summedReach;
+    const totalRow = totalRows.find((row) => matchesSums(row.figures, sums) && !isSummed(row));
+    return totalRow?.figures.reach || null;
 };

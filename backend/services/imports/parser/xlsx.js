@@ -1,19 +1,14 @@
+import { inflateRawSync } from "node:zlib";
 import { MEGABYTE } from "@cuebrief/domain/uploads";
-import { Unzip, UnzipInflate, zipSync } from "fflate";
+import { Unzip, zipSync } from "fflate";
 import readXlsxFile from "read-excel-file/universal";
 import { FileError } from "./fileErrors.js";
-import { LimitError, MAX_UNPACKED_BYTES } from "./limits.js";
+import { LimitError, MAX_UNPACKED_BYTES, MAX_WORKBOOK_CELLS } from "./limits.js";
 
-// Deflate expands at most about 1,000 times, so one chunk overshoots the cap by 32 MB at most.
-const CHUNK_BYTES = 32 * 1_024;
+const DEFLATE_METHOD = 8;
 const XML_PATH_PATTERN = /^xl\/.*\.(xml|rels)$/;
+const ADDRESS_PATTERN = /(?<!xmlns:)\br\s*=\s*["']([A-Z]*)([^"']*)/g;
 const ERROR_CELL_TYPE = ' t="e"';
-
-const assertUnpackedSize = (byteCount) => {
-    if (byteCount > MAX_UNPACKED_BYTES) {
-        throw new LimitError(MAX_UNPACKED_BYTES / MEGABYTE, "MB of data once unpacked");
-    }
-};
 
 // read-excel-file returns a cell such as #REF! as empty, which would count as zero.
 const exposeErrorCells = (xml) =>
@@ -21,29 +16,56 @@ const exposeErrorCells = (xml) =>
         ? Buffer.from(xml.toString().replaceAll(ERROR_CELL_TYPE, ' t="str"'))
         : xml;
 
-/** Returns the workbook's XML files by path. Counts the bytes inflated, since headers can lie. */
+/** Returns the workbook's XML files by path. Caps the bytes inflated, since a header can lie. */
 const unpackWorkbook = (buffer) => {
     const files = {};
-    let unpackedBytes = 0;
+    let remainingBytes = MAX_UNPACKED_BYTES;
+
+    // A decoder for fflate's Unzip. Its own decoder is slower and cannot limit its output.
+    class CappedInflate {
+        static compression = DEFLATE_METHOD;
+        chunks = [];
+
+        push(chunk, isFinal) {
+            this.chunks.push(chunk);
+            if (!isFinal) return;
+            const options = { maxOutputLength: Math.max(1, remainingBytes) };
+            const bytes = inflateRawSync(Buffer.concat(this.chunks), options);
+            remainingBytes -= bytes.length;
+            this.ondata(null, bytes, true);
+        }
+    }
+
     const unzip = new Unzip((entry) => {
         if (!XML_PATH_PATTERN.test(entry.name)) return;
-        assertUnpackedSize(entry.originalSize);
         const chunks = [];
         entry.ondata = (error, chunk, isFinal) => {
             if (error) throw error;
-            unpackedBytes += chunk.length;
-            assertUnpackedSize(unpackedBytes);
             chunks.push(chunk);
             if (isFinal) files[entry.name] = exposeErrorCells(Buffer.concat(chunks.splice(0)));
         };
         entry.start();
     });
-    unzip.register(UnzipInflate);
-    for (let offset = 0; offset < buffer.length; offset += CHUNK_BYTES) {
-        const end = offset + CHUNK_BYTES;
-        unzip.push(buffer.subarray(offset, end), end >= buffer.length);
-    }
+    unzip.register(CappedInflate);
+    unzip.push(buffer, true);
     return files;
+};
+
+/** "A" is 1 and "AA" is 27. */
+const convertColumnLetters = (letters) =>
+    [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
+
+/** Counts the cells from A1 to the furthest address in `xml`, which read-excel-file allocates. */
+const countGridCells = (xml) => {
+    if (!xml.includes("sheetData")) return 0;
+    let rowCount = 1;
+    let columnCount = 1;
+    for (const [, letters, digits] of xml.toString("latin1").matchAll(ADDRESS_PATTERN)) {
+        if (!/^\d+$/.test(digits)) throw new SyntaxError("invalid cell address");
+        rowCount = Math.max(rowCount, Number(digits));
+        columnCount = Math.max(columnCount, convertColumnLetters(letters));
+    }
+    return rowCount * columnCount;
 };
 
 const convertCell = (value) => {
@@ -53,11 +75,19 @@ const convertCell = (value) => {
 
 export const readXlsxSheets = async (buffer) => {
     try {
+        const files = unpackWorkbook(buffer);
+        // An oversized array ends the whole process, not only this thread.
+        const cellCount = Object.values(files).reduce((sum, xml) => sum + countGridCells(xml), 0);
+        if (cellCount > MAX_WORKBOOK_CELLS) throw new LimitError(MAX_WORKBOOK_CELLS, "cells");
+
         // The reader gets a new archive, so it sees only the bytes that were counted.
-        const sheets = await readXlsxFile(zipSync(unpackWorkbook(buffer), { level: 0 }));
+        const sheets = await readXlsxFile(zipSync(files, { level: 0 }));
         return sheets.map(({ data }) => data.map((values) => values.map(convertCell)));
     } catch (error) {
         if (error instanceof FileError) throw error;
+        if (error.code === "ERR_BUFFER_TOO_LARGE") {
+            throw new LimitError(MAX_UNPACKED_BYTES / MEGABYTE, "MB of data once unpacked");
+        }
         throw new FileError(
             "That file is damaged, or isn't an XLSX workbook. Download the report as CSV or XLSX.",
         );
