@@ -78,6 +78,14 @@ describe("dates", () => {
         expect((await parseLines(lines)).adCampaigns[0].days[0].key).toBe("2026-03-02");
     });
 
+    test("reads a labelled period above a wide row of group names", async () => {
+        const titles = ["Date range:;2026-03-01 to 2026-03-07", "Delivery;".repeat(50)];
+
+        const { period } = await parseLines([...titles, "Campaign;Cost", "Tide;1"]);
+
+        expect(period).toEqual({ period_start: "2026-03-01", period_end: "2026-03-07" });
+    });
+
     test("refuses 02/03/2026 when nothing else decides it", async () => {
         await expect(parseLines(buildLines(["02/03/2026"]))).rejects.toThrow(
             'Row 2 has "02/03/2026" under Day, which could be day first or month first. Write dates',

@@ -3,7 +3,7 @@ import { DATE_ORDERS, parseDate } from "./dates.js";
 import { CellError, RowError } from "./fileErrors.js";
 import { groupItems } from "./grouping.js";
 
-const RANGE_PATTERN = /^(?:[a-z ]+[:,] ?)*(.+?)(?: - | to | ?[–—~] ?)(.+)$/i;
+const RANGE_PATTERN = /^(?:[a-z ]+[:,])* ?(.+?)(?: - | to | ?[–—~] ?)(.+)$/i;
 const DATE_FIX = "Write dates like 2027-01-31, or import the file as it was downloaded.";
 
 /** Finds a range such as "July 8, 2025 - July 31, 2025" above the header. Returns its two dates. */

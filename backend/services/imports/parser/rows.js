@@ -4,10 +4,14 @@ import { LimitError, MAX_DATA_ROWS, MAX_SHEET_ROWS } from "./limits.js";
 import { createNumberReader } from "./numbers.js";
 import { createTotalLabelTest, findUnlabelledTotals, isTotalLabel } from "./totalRows.js";
 
-// A note is a line such as "No data available." or "Time zone, UTC".
-const MAX_NOTE_CELLS = 2;
-
 const isFilled = (cell = "") => cell !== "";
+
+/** A note is a lone sentence, such as "No data available.", or a pair such as "Time zone, UTC". */
+const isNote = (cells, figureColumns) => {
+    const filledCells = cells.filter(isFilled);
+    if (filledCells.length === 1 && !/\d/.test(filledCells[0])) return true;
+    return filledCells.length <= 2 && !figureColumns.some(({ index }) => isFilled(cells[index]));
+};
 
 /** Refuses a row whose cells may have moved to other columns, or been cut off. */
 const assertRowShapes = (rows, figureColumns, { columnCount }) => {
@@ -52,16 +56,14 @@ export const readRows = (sheet, header) => {
         isCount: field !== "spend",
     }));
     const isLabelledTotal = createTotalLabelTest(header);
-    const isNote = (cells) =>
-        figureColumns.every(({ index }) => !/\d/.test(cells[index])) &&
-        cells.filter(isFilled).length <= MAX_NOTE_CELLS;
 
     const rows = [];
     const noteRows = [];
     for (const [index, cells] of sheet.entries()) {
         if (index <= header.rowIndex || !cells.some(isFilled)) continue;
         const row = { number: index + 1, cells, figures: {}, isTotal: isLabelledTotal(cells) };
-        (isNote(cells) ? noteRows : rows).push(row);
+        if (isNote(cells, figureColumns)) noteRows.push(row);
+        else rows.push(row);
     }
 
     const listDataRows = () => rows.filter((row) => !row.isTotal);
