@@ -1,7 +1,7 @@
 import { formatDay } from "./dates.js";
 import { formatCount } from "./numbers.js";
 import { getRunDay } from "./schedule.js";
-import { LIVE_STATUSES } from "./statuses.js";
+import { isAwaitingPayment, LIVE_STATUSES } from "./statuses.js";
 
 export const STARTING_SOON_DAYS = 7;
 export const REPORT_INTERVAL_DAYS = 7;
@@ -37,9 +37,9 @@ export const describeStatusAge = (campaign, now = Date.now()) => {
             ? `Day ${runDay}, planned ${duration_days}`
             : `Day ${runDay} of ${duration_days}`;
     }
-    return LIVE_STATUSES.includes(status)
-        ? `Waiting ${formatWait(status_changed_at, now)}`
-        : `${formatWait(status_changed_at, now)} ago`;
+    const wait = formatWait(status_changed_at, now);
+    if (LIVE_STATUSES.includes(status)) return `Waiting ${wait}`;
+    return `${isAwaitingPayment(campaign) ? "Created" : "Ended"} ${wait} ago`;
 };
 
 /**

@@ -96,7 +96,7 @@ export const correctRefundDue = ({ db }, campaignId, staffId, { refund_due_cents
         }
         assertRefundWithinTotal(campaign, refund_due_cents);
         const updatedCampaign = await updateCampaign(trx, campaignId, { refund_due_cents });
-        // Also true of a retry, which must not add a second note and mail.
+        // An unchanged amount, as in a retry, needs no note or mail.
         if (updatedCampaign.refund_owed_cents === campaign.refund_owed_cents)
             return updatedCampaign;
 

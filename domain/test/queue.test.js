@@ -21,7 +21,7 @@ test.for([
 test.for([
     ["paid", "Waiting 3 days"],
     ["active", "Day 4 of 14"],
-    ["completed", "3 days ago"],
+    ["completed", "Ended 3 days ago"],
 ])("three days after becoming %s, a campaign reads “%s”", ([status, expectedText]) => {
     const time = getTimeMinutesAgo(4_400);
     const campaign = { status, status_changed_at: time, started_at: time, duration_days: 14 };

@@ -17,7 +17,7 @@ const PROMPTS_BY_KIND = {
     stop: {
         title: "Ask to stop this campaign?",
         message:
-            "The campaign carries on until the team accepts. They then confirm any refund, and it can't be restarted.",
+            "The campaign carries on until the team accepts and confirms any refund. Once stopped, it can't be restarted.",
         label: "Why do you want to stop?",
     },
 };

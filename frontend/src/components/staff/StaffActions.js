@@ -1,4 +1,3 @@
-import { formatCents } from "@cuebrief/domain/money";
 import { isRefundDueEditable } from "@cuebrief/domain/refundDue";
 import { isFullyRefunded, listNextStatuses } from "@cuebrief/domain/statuses";
 import { useState } from "react";
@@ -27,13 +26,6 @@ const StaffActions = ({ campaign }) => {
                 <Notice
                     tone="warning"
                     message="The payment was returned in full. Run no ads, and close this campaign."
-                />
-            )}
-            {campaign.refund_owed_cents > 0 && (
-                <Notice
-                    tone="accent"
-                    icon="cash-refund"
-                    message={`Refund ${formatCents(campaign.refund_owed_cents)} in Stripe. It's recorded here as soon as Stripe reports it.`}
                 />
             )}
             <View style={sharedStyles.wrappingRow}>
