@@ -1,5 +1,6 @@
 import { createCampaignInStatus, requestTransition } from "../backend/test/support/factories.js";
-import { insertPublishedReport, NEW_LINK } from "../backend/test/support/queue.js";
+import { NEW_LINK } from "../backend/test/support/queue.js";
+import { createPublishedReport } from "../backend/test/support/reports.js";
 import { expectAccessible } from "./support/accessibility.js";
 import { expect, test } from "./support/fixtures.js";
 import { getButton, getCard, getTextbox, getVisibleText } from "./support/locators.js";
@@ -56,7 +57,7 @@ test("completing suggests refunding the unspent budget, which staff can correct"
     staff,
 }) => {
     const campaign = await createCampaignInStatus({ server, artist, staff }, "active");
-    await insertPublishedReport(server, campaign, { spend_cents: 15_750 });
+    await createPublishedReport(staff, campaign, { spend_cents: 15_750 });
     const page = await openApp(staff, `/staff/campaigns/${campaign.id}`);
 
     await getButton(page, "Complete").click();

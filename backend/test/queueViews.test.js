@@ -7,17 +7,18 @@ import {
     requestTransition,
 } from "./support/factories.js";
 import { test } from "./support/fixtures.js";
+import { markRead, sendMessage } from "./support/messages.js";
 import {
     assignCampaign,
     backdateStatus,
     decideRequest,
     getTimeHoursAgo,
-    insertPublishedReport,
     listQueueTitles,
     refundCampaign,
     requestChange,
     requestStop,
 } from "./support/queue.js";
+import { createDraftReport, createPublishedReport } from "./support/reports.js";
 
 const DAY_HOURS = 24;
 
@@ -66,12 +67,12 @@ test("Mine holds only the caller's unfinished campaigns", async ({
 });
 
 describe("Needs reply", () => {
-    test("holds a campaign until staff answer its message", async ({ server, artist, staff }) => {
-        const { id } = await createCampaignInStatus({ server, artist, staff }, "completed");
-        await readData(artist.post(`/campaigns/${id}/messages`, { body: "Any news?" }));
+    test("holds a read message until staff answer it", async ({ server, artist, staff }) => {
+        const campaign = await createCampaignInStatus({ server, artist, staff }, "completed");
+        await markRead(staff, await sendMessage(artist, campaign));
         await expectInView(staff, "needs_reply", true);
 
-        await readData(staff.post(`/campaigns/${id}/messages`, { body: "Report coming." }));
+        await sendMessage(staff, campaign);
 
         await expectInView(staff, "needs_reply", false);
     });
@@ -157,7 +158,8 @@ describe("Report due, for a 10-day run", () => {
             await backdateStatus(server, campaign, launchDaysAgo * DAY_HOURS);
             if (reportDaysAgo) {
                 const published_at = getTimeHoursAgo(reportDaysAgo * DAY_HOURS);
-                await insertPublishedReport(server, campaign, { published_at });
+                const { id } = await createPublishedReport(staff, campaign);
+                await server.db("reports").where({ id }).update({ published_at });
             }
 
             await expectInView(staff, "report_due", isExpected);
@@ -168,7 +170,7 @@ describe("Report due, for a 10-day run", () => {
         const campaign = await createCampaignInStatus({ server, artist, staff }, "active");
         await backdateStatus(server, campaign, 8 * DAY_HOURS);
 
-        await insertPublishedReport(server, campaign, { status: "draft", published_at: null });
+        await createDraftReport(staff, campaign);
 
         await expectInView(staff, "report_due", true);
     });

@@ -3,7 +3,6 @@ import { describe, expect } from "vitest";
 import {
     collectMail,
     createCampaign,
-    createCampaignInStatus,
     fetchCampaign,
     readData,
     requestTransition,
@@ -18,11 +17,9 @@ import {
     requestChange,
     requestStop,
 } from "./support/queue.js";
+import { activeCampaignFixture } from "./support/reports.js";
 
-const test = baseTest.extend({
-    campaign: async ({ server, artist, staff }, provide) =>
-        provide(await createCampaignInStatus({ server, artist, staff }, "active")),
-});
+const test = baseTest.extend(activeCampaignFixture);
 
 const collectRequestMail = async (server, { user }) => {
     const mails = await collectMail(server, user.email);

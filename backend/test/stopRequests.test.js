@@ -10,10 +10,10 @@ import {
     decideRequest,
     fetchRequests,
     fetchTimeline,
-    insertPublishedReport,
     refundCampaign,
     requestStop,
 } from "./support/queue.js";
+import { createPublishedReport } from "./support/reports.js";
 
 const createStopRequest = async (actors, status) => {
     const campaign = await createCampaignInStatus(actors, status);
@@ -70,7 +70,7 @@ test("stopping an active campaign completes it and owes the unspent budget", asy
     staff,
 }) => {
     const { campaign, request } = await createStopRequest({ server, artist, staff }, "active");
-    await insertPublishedReport(server, campaign, { spend_cents: 7_500 });
+    await createPublishedReport(staff, campaign, { spend_cents: 7_500 });
 
     await decideRequest(staff, request);
 
@@ -87,7 +87,7 @@ test("an earlier refund counts once toward the unspent budget", async ({
     staff,
 }) => {
     const { campaign, request } = await createStopRequest({ server, artist, staff }, "active");
-    await insertPublishedReport(server, campaign, { spend_cents: 7_500 });
+    await createPublishedReport(staff, campaign, { spend_cents: 7_500 });
     await refundCampaign(server, campaign, 2_500);
 
     await decideRequest(staff, request);

@@ -47,19 +47,6 @@ export const fetchRequests = (client, campaign) =>
 export const fetchTimeline = (client, campaign) =>
     readData(client.get(`/campaigns/${campaign.id}/timeline`));
 
-export const insertPublishedReport = (server, campaign, fields) =>
-    server.db("reports").insert({
-        campaign_id: campaign.id,
-        title: "Week 1",
-        period_start: "2027-01-01",
-        period_end: "2027-01-07",
-        metrics: "[]",
-        platform: "google",
-        status: "published",
-        published_at: new Date(),
-        ...fields,
-    });
-
 /** Refunds `amountCents` at the processor, or the whole payment if it is undefined. */
 export const refundCampaign = async (server, campaign, amountCents) => {
     const payment = await server.db("payments").where({ campaign_id: campaign.id }).first();
