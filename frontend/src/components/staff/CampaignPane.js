@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { useDebounce } from "use-debounce";
 import { useStaffCampaign } from "../../hooks/queue";
@@ -12,7 +13,7 @@ const TWO_COLUMN_BREAKPOINT = 1_400;
 // A held key passes many rows. Only the first and the last are loaded.
 const SELECTION_DEBOUNCE_MS = 150;
 
-const OpenCampaign = ({ campaignId }) => {
+const OpenCampaign = memo(({ campaignId }) => {
     const isSingleColumn = useWindowDimensions().width < TWO_COLUMN_BREAKPOINT;
 
     return (
@@ -22,7 +23,7 @@ const OpenCampaign = ({ campaignId }) => {
             )}
         </QueryState>
     );
-};
+});
 
 /** The selected campaign, beside the queue on a wide screen. */
 const CampaignPane = ({ campaignId, hint }) => {

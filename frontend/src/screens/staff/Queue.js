@@ -48,6 +48,8 @@ const Queue = ({ navigation, route }) => {
                 >
                     <PagedList
                         query={queue}
+                        // Moving by keyboard never scrolls to the list's last pixel.
+                        onEndReachedThreshold={1}
                         header={
                             <>
                                 <SearchField
