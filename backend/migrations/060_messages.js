@@ -37,6 +37,8 @@ export const up = (db) =>
         create index on conversations (last_message_at, campaign_id) where staff_unread_count > 0;
         create index on conversations (awaiting_reply_since, campaign_id)
             where awaiting_reply_since is not null;
+        -- For the inbox's "mine" view.
+        create index campaigns_by_assignee on campaigns (assignee_id) where assignee_id is not null;
 
         create table saved_replies (
             id uuid primary key default gen_random_uuid(),
@@ -47,4 +49,5 @@ export const up = (db) =>
         );
     `);
 
-export const down = (db) => db.raw("drop table saved_replies, conversations, messages");
+export const down = (db) =>
+    db.raw("drop table saved_replies, conversations, messages; drop index campaigns_by_assignee");
