@@ -17,5 +17,4 @@ const scrollByKey = (event) => {
     list.scrollTop += distance;
 };
 
-// The browser's scroll anchoring keeps the reader's position when items are added.
 export const INVERTED_LIST_PROPS = { inverted: true, tabIndex: 0, onKeyDown: scrollByKey };

@@ -16,7 +16,7 @@ export const BUSINESS_FIELDS = [
     {
         name: "tax_id",
         label: "Tax ID",
-        hint: "On receipts.",
+        hint: "On receipts, and the privacy and terms screens.",
         autoCapitalize: "characters",
         autoCorrect: false,
     },

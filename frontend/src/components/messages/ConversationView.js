@@ -18,10 +18,15 @@ const ConversationView = ({ campaignId, Frame }) => {
     const { isStaff } = useSession();
     const conversation = useConversation(campaignId);
     const latestPage = useLatestPage(campaignId);
+    const combinedQuery = {
+        data: conversation.data && latestPage.data,
+        error: conversation.error ?? latestPage.error,
+        refetch: () => Promise.all([conversation.refetch(), latestPage.refetch()]),
+    };
 
     return (
         <Frame {...buildHeaderProps(conversation.data, isStaff)} query={latestPage}>
-            <QueryState query={conversation.data ? latestPage : conversation}>
+            <QueryState query={combinedQuery}>
                 {() => (
                     <Thread
                         key={campaignId}

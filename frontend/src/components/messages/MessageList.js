@@ -17,11 +17,29 @@ const SCROLLED_BACK_OFFSET = 80;
 // A message counts as seen when it is fully visible or covers this share of the list.
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 25 };
 
+/**
+ * Returns `messages` newest first. Those that arrive while the reader is scrolled back are withheld
+ * until they return: a new first item shifts every index, which makes FlatList lose its position.
+ */
+const useListData = (messages) => {
+    const [firstItemId, setFirstItemId] = useState(null);
+
+    const newestFirst = useMemo(() => {
+        const reversed = messages.toReversed();
+        const firstIndex = reversed.findIndex(({ id }) => id === firstItemId);
+        return firstIndex === -1 ? reversed : reversed.slice(firstIndex);
+    }, [messages, firstItemId]);
+
+    const onScroll = ({ nativeEvent: { contentOffset } }) =>
+        setFirstItemId(contentOffset.y > SCROLLED_BACK_OFFSET ? newestFirst[0]?.id : null);
+
+    return { newestFirst, isScrolledBack: Boolean(firstItemId), onScroll };
+};
+
 /** The messages of `thread`, then those of `outbox`. `ref` receives `{ scrollToNewest }`. */
 const MessageList = ({ ref, campaignId, thread, outbox }) => {
     const listRef = useRef(null);
-    const [isScrolledBack, setIsScrolledBack] = useState(false);
-    const newestFirst = useMemo(() => thread.messages.toReversed(), [thread.messages]);
+    const { newestFirst, isScrolledBack, onScroll } = useListData(thread.messages);
     const { unseenCount, onViewableItemsChanged } = useReadMarker(campaignId, thread.messages);
     const today = getToday();
 
@@ -67,9 +85,7 @@ const MessageList = ({ ref, campaignId, thread, outbox }) => {
                 windowSize={9}
                 onEndReached={thread.earlierError ? undefined : thread.loadEarlier}
                 onEndReachedThreshold={1}
-                onScroll={({ nativeEvent }) =>
-                    setIsScrolledBack(nativeEvent.contentOffset.y > SCROLLED_BACK_OFFSET)
-                }
+                onScroll={onScroll}
                 viewabilityConfig={VIEWABILITY_CONFIG}
                 onViewableItemsChanged={onViewableItemsChanged}
                 keyboardShouldPersistTaps="handled"
