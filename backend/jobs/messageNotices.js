@@ -1,19 +1,12 @@
 import { buildScreenPath } from "@cuebrief/domain/screenPaths";
 import { lockCampaign } from "../models/campaigns.js";
-import { closeBurst, findAssigneeId, findConversation } from "../models/conversations.js";
+import { closeBurst, findConversation } from "../models/conversations.js";
 import { enqueueJob } from "../models/jobs.js";
 import { listBurstMessages } from "../models/messages.js";
-import { listActiveStaff } from "../models/users.js";
+import { listResponderIds } from "../models/queue.js";
 import { sendNotice } from "../services/mail/delivery.js";
 
 const MAX_QUOTE_COUNT = 5;
-
-/** Returns the assignee's id, or the whole team's ids if the campaign has no active assignee. */
-const listResponderIds = async (db, campaignId) => {
-    const assigneeId = await findAssigneeId(db, campaignId);
-    const staffIds = (await listActiveStaff(db)).map(({ id }) => id);
-    return staffIds.includes(assigneeId) ? [assigneeId] : staffIds;
-};
 
 const describeBurst = ({ campaign_title, reference, owner_name }, readerRole) =>
     readerRole === "artist"

@@ -103,8 +103,3 @@ export const closeBurst = async (trx, { campaignId, readerRole, burstStart }) =>
     if (burstStart) query.where(burstColumn, burstStart);
     return (await query.update(burstColumn, null)) > 0;
 };
-
-export const findAssigneeId = async (db, campaignId) => {
-    const campaign = await db("campaigns").where({ id: campaignId }).first("assignee_id");
-    return campaign.assignee_id;
-};

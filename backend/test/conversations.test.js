@@ -6,8 +6,8 @@ import {
     markRead,
     sendMessage,
     sendNumberedMessages,
-    setAssignee,
 } from "./support/messages.js";
+import { assignCampaign } from "./support/queue.js";
 
 const listTitles = async (reader, view = "") => {
     const conversations = await readData(reader.get(`/conversations?view=${view}`));
@@ -63,9 +63,9 @@ describe("the inbox", () => {
         expect(await listTitles(artist)).toEqual([]);
     });
 
-    test("names the assignee to staff only", async ({ server, artist, staff }) => {
+    test("names the assignee to staff only", async ({ artist, staff }) => {
         const { campaign } = await startThread(artist);
-        await setAssignee(server, campaign, staff);
+        await assignCampaign(staff, campaign, staff.user.id);
 
         const [staffRow] = await readData(staff.get("/conversations"));
         const [artistRow] = await readData(artist.get("/conversations"));
@@ -86,10 +86,10 @@ describe("the inbox", () => {
         expect(await listTitles(staff, "unread")).toEqual(["Unread"]);
     });
 
-    test("the mine view lists the caller's assigned threads", async ({ server, artist, staff }) => {
+    test("the mine view lists the caller's assigned threads", async ({ artist, staff }) => {
         const { campaign } = await startThread(artist, "Assigned");
         await startThread(artist, "Unassigned");
-        await setAssignee(server, campaign, staff);
+        await assignCampaign(staff, campaign, staff.user.id);
 
         expect(await listTitles(staff, "mine")).toEqual(["Assigned"]);
     });

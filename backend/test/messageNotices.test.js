@@ -1,7 +1,9 @@
 import { describe, expect } from "vitest";
+import { updateUser } from "../models/users.js";
 import { collectMail, createArtist, createCampaign, createStaff } from "./support/factories.js";
 import { test } from "./support/fixtures.js";
-import { markRead, sendMessage, sendNumberedMessages, setAssignee } from "./support/messages.js";
+import { markRead, sendMessage, sendNumberedMessages } from "./support/messages.js";
+import { assignCampaign } from "./support/queue.js";
 
 describe("mail to the artist", () => {
     test("quotes an unread reply and links to the thread", async ({ server, artist, staff }) => {
@@ -89,7 +91,7 @@ describe("mail to the artist", () => {
 describe("mail about an unanswered message", () => {
     test("goes once to the assignee alone", async ({ server, artist, staff, admin }) => {
         const campaign = await createCampaign(artist);
-        await setAssignee(server, campaign, staff);
+        await assignCampaign(staff, campaign, staff.user.id);
         await sendNumberedMessages(artist, campaign, 2);
 
         expect(await collectMail(server, staff.user.email)).toHaveLength(1);
@@ -105,8 +107,9 @@ describe("mail about an unanswered message", () => {
 
     test("goes to the team when the assignee is deactivated", async ({ server, artist, staff }) => {
         const campaign = await createCampaign(artist);
-        const formerColleague = await createStaff(server, { deactivated_at: new Date() });
-        await setAssignee(server, campaign, formerColleague);
+        const formerColleague = await createStaff(server);
+        await assignCampaign(staff, campaign, formerColleague.user.id);
+        await updateUser(server.db, formerColleague.user.id, { deactivated_at: new Date() });
         await sendMessage(artist, campaign);
 
         expect(await collectMail(server, staff.user.email)).toHaveLength(1);

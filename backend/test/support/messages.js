@@ -25,6 +25,3 @@ export const markRead = (reader, message) =>
     readData(
         reader.post(`/campaigns/${message.campaign_id}/messages/read`, { message_id: message.id }),
     );
-
-export const setAssignee = (server, campaign, staff) =>
-    server.db("campaigns").where({ id: campaign.id }).update({ assignee_id: staff.user.id });
