@@ -27,6 +27,6 @@ export const formatReportedSpend = (cents) =>
 export const formatUnitCost = (cents) => {
     if (cents === 0 || cents >= 10) return formatCents(cents);
     const dollars = cents / 100;
-    const decimalCount = Math.min(8, 1 - Math.floor(Math.log10(dollars)));
+    const decimalCount = 1 - Math.floor(Math.log10(dollars));
     return `$${dollars.toFixed(decimalCount)}`;
 };

@@ -7,6 +7,7 @@ import {
     RESULT_FIGURE_IDS,
     SUMMABLE_FIGURE_IDS,
 } from "./figures.js";
+import { formatSpend } from "./imports.js";
 import {
     formatMeasure,
     formatUnitCost,
@@ -58,7 +59,7 @@ const formatMetricValue = ({ value, unit }) => {
 
 export const getCostLabel = (figureId) => `Cost per ${FIGURES[figureId].noun}`;
 
-/** Returns `{ label, value }` for the goal's result, the spend and their ratio, where stated. */
+/** Returns `{ label, value, hint? }` for the goal's result, the spend and their ratio, where stated. */
 export const listHighlights = (report) => {
     const measures = readMeasures(report);
     const resultId = RESULT_FIGURE_IDS[report.campaign.goal];
@@ -70,7 +71,8 @@ export const listHighlights = (report) => {
         }));
     if (hasMeasure(measures, SPEND) && measures[resultId] > 0) {
         const value = formatUnitCost(measures[SPEND] / measures[resultId]);
-        highlights.push({ label: getCostLabel(resultId), value });
+        const hint = `Ad spend divided by ${getMeasureLabel(resultId).toLowerCase()}`;
+        highlights.push({ label: getCostLabel(resultId), value, hint });
     }
     return highlights;
 };
@@ -114,16 +116,17 @@ export const summarizeMeasures = (report) => {
 export const formatRegionValue = ({ value, share }, measure) =>
     `${formatMeasure(measure, value)} (${formatPercent(share)})`;
 
-export const describeSource = ({ source, platform, original_currency, original_spend }) => {
-    const platformLabel = AD_PLATFORM_LABELS[platform];
-    if (source === "typed") return "The team typed these figures.";
-    const origin = `The team imported these figures from a ${platformLabel} export.`;
-    if (!original_currency || original_spend === null) return origin;
-    const format = new Intl.NumberFormat("en-US", {
-        style: "currency",
-        currency: original_currency,
-    });
-    return `${origin} Its spend, ${format.format(original_spend)}, was converted to US dollars.`;
+export const describeSource = (report) => {
+    if (report.source === "typed") return "The team typed these figures by hand.";
+    const { platform, original_spend, original_currency, has_edited_figures } = report;
+    return [
+        `The team imported these figures from a ${AD_PLATFORM_LABELS[platform]} export.`,
+        original_spend !== null &&
+            `Its spend, ${formatSpend(original_spend, original_currency)}, was converted to US dollars.`,
+        has_edited_figures && "Some figures were then edited by hand.",
+    ]
+        .filter(Boolean)
+        .join(" ");
 };
 
 export const describeCorrection = ({ corrected_at, correction_note }) =>
@@ -131,10 +134,9 @@ export const describeCorrection = ({ corrected_at, correction_note }) =>
 
 export const describeReplacement = ({ title, measures }) => {
     const labels = measures.map((measure) => getMeasureLabel(measure).toLowerCase());
-    return (
-        `“${title}” also covers days in this report. So that nothing counts twice, ` +
-        `totals use its figures instead for: ${labels.join(", ")}.`
-    );
+    // Hermes has no Intl.ListFormat.
+    const list = labels.join(", ").replace(/, ([^,]+)$/, " and $1");
+    return `“${title}” also covers days in this period. Totals take ${list} from that report, so nothing counts twice.`;
 };
 
 export const buildReportFileName = ({ campaign, period_start, period_end }) =>

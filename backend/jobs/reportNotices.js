@@ -38,12 +38,15 @@ const buildDigestMail = (reports) => ({
 /** `reportIds` belong to one artist and were published together. */
 export const sendReportNotice = async (context, { reportIds }) => {
     const reports = await listReportsByIds(context.db, reportIds);
+    // Deleting an account deletes its reports, but not its queued jobs.
+    if (reports.length === 0) return;
     const mail = reports.length === 1 ? buildReportMail(reports[0]) : buildDigestMail(reports);
     await sendNotice(context, reports[0].user_id, mail);
 };
 
 export const sendCorrectionNotice = async (context, { reportId }) => {
     const [report] = await listReportsByIds(context.db, [reportId]);
+    if (!report) return;
     await sendNotice(context, report.user_id, {
         subject: `Corrected report for “${report.campaign.title}”`,
         paragraphs: [

@@ -13,6 +13,7 @@ export const up = (db) =>
             notes text not null default '',
             status text not null default 'draft' check (status in ('draft', 'published')),
             source text not null default 'typed' check (source in ('typed', 'imported')),
+            has_edited_figures boolean not null default false,
             platform ad_platform not null,
             -- In US cents. Null if the report states no spend.
             spend_cents integer check (spend_cents >= 0),

@@ -15,6 +15,7 @@ const SUMMARY_COLUMNS = [
     "notes",
     "status",
     "source",
+    "has_edited_figures",
     "platform",
     "spend_cents",
     "original_currency",

@@ -7,13 +7,12 @@ import {
     readData,
 } from "./support/factories.js";
 import { test as baseTest } from "./support/fixtures.js";
-import { createDraftReport, createPublishedReport, FULL_RUN } from "./support/reports.js";
-
-const TIKTOK_BRIEF = {
-    destination: "tiktok",
-    package_id: "tiktok-200",
-    content_url: "https://www.tiktok.com/@novaquill",
-};
+import {
+    createDraftReport,
+    createPublishedReport,
+    FULL_RUN,
+    TIKTOK_BRIEF,
+} from "./support/reports.js";
 
 const test = baseTest.extend({
     /** Creates a paid campaign of `artist`, with a published report if `measures` are given. */

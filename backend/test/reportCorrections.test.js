@@ -72,6 +72,14 @@ test("a corrected figure leaves the breakdowns, and the others stay", async ({ s
     expect(correctedReport.by_region[0]).toEqual({ name: "Canada", spend_cents: 1_500 });
 });
 
+test("only a changed figure marks an import as edited by hand", async ({ staff, report }) => {
+    const retitledReport = await readData(requestCorrection(staff, report, { title: "Launch" }));
+    const correctedReport = await readData(requestCorrection(staff, report, CORRECTION));
+
+    expect(retitledReport.has_edited_figures).toBe(false);
+    expect(correctedReport.has_edited_figures).toBe(true);
+});
+
 test("a correction into a partial overlap changes nothing", async ({ staff, campaign, report }) => {
     await createPublishedReport(staff, campaign, { ...WEEK_2, spend_cents: 100 });
 

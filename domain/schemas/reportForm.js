@@ -26,11 +26,12 @@ const typedMetricSchema = metricSchema
 
 /** Returns null for a row left blank: its figure is absent from the report, not zero. */
 const parseMetricRow = (row) => {
-    if (!row.value.trim() && (!row.label.trim() || findFigureId(row))) return null;
+    const isCount = Boolean(findFigureId(row));
+    if (!row.value.trim() && (isCount || !row.label.trim())) return null;
     const [symbol = ""] = row.value.match(/[%$]/) ?? [];
     return {
         label: row.label,
-        value: parseTypedNumber(row.value.replace(symbol, "")),
+        value: parseTypedNumber(row.value.replace(symbol, ""), { isCount }),
         unit: row.unit || symbol,
     };
 };

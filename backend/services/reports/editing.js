@@ -28,6 +28,9 @@ const assertDraft = (report) => {
     throw new ConflictError("This report has been published, so it can only be corrected.");
 };
 
+const hasSameFigures = (a, b) =>
+    a.spend_cents === b.spend_cents && isDeepStrictEqual(a.metrics, b.metrics);
+
 const applyCorrection = async (trx, report, changes, staffId) => {
     const { campaign } = report;
     const publishedReports = await listPublishedReports(trx, [campaign.id]);
@@ -58,7 +61,11 @@ export const reviseReport = ({ db }, loadedReport, staff, revision) =>
 
         const revisedReport = { ...report, ...fields };
         if (isDeepStrictEqual(revisedReport, report)) return;
-        const changes = { ...fields, ...reconcileBreakdowns(report, revisedReport) };
+        const changes = {
+            ...fields,
+            ...reconcileBreakdowns(report, revisedReport),
+            has_edited_figures: report.has_edited_figures || !hasSameFigures(report, revisedReport),
+        };
         if (report.status === "draft") await updateReports(trx, [report.id], changes);
         else await applyCorrection(trx, report, { ...changes, correction_note }, staff.id);
     });

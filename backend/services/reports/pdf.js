@@ -85,8 +85,8 @@ export const renderReportPdf = (report, business) => {
         if (report.corrected_at) addParagraph(doc, describeCorrection(report), "strong");
         addCampaignDetails(doc, report);
         addHighlights(doc, listHighlights(report));
-        addFigures(doc, report);
         addDays(doc, report);
+        addFigures(doc, report);
         addRegions(doc, report);
         addNotes(doc, report);
         addDisclosures(doc, report, business);

@@ -8,6 +8,12 @@ export const FULL_RUN = { title: "Final", period_start: "2026-03-01", period_end
 /** Partly overlaps both weeks. */
 export const MID_RUN = { title: "Mid-run", period_start: "2026-03-05", period_end: "2026-03-10" };
 
+export const TIKTOK_BRIEF = {
+    destination: "tiktok",
+    package_id: "tiktok-200",
+    content_url: "https://www.tiktok.com/@novaquill",
+};
+
 /** For `test.extend`: an active YouTube campaign of `artist`, with a $200 budget and a views goal. */
 export const activeCampaignFixture = {
     campaign: async ({ server, artist, staff }, provide) =>

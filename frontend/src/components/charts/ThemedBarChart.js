@@ -42,5 +42,5 @@ export default ThemedBarChart;
 
 const styles = StyleSheet.create({
     // Offsets the padding that the library draws inside the chart.
-    frame: { margin: -spacing.sm },
+    frame: { marginHorizontal: -spacing.sm, marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

@@ -14,7 +14,9 @@ import ListRow from "../layout/ListRow";
 import SectionCard from "../layout/SectionCard";
 
 const BAR_HEIGHT = 36;
-const AXIS_HEIGHT = 56;
+const CHART_PADDING = 52;
+// Leaves room for the value beside the longest bar.
+const LABEL_ROOM_FACTOR = 1.4;
 
 const buildRow = ({ goal, destination, spent_cents, result_count }) => ({
     destination,
@@ -48,11 +50,14 @@ const ResultCostCard = ({ resultCosts }) => {
                 <ThemedBarChart
                     description={`Bar chart: ${title} is lowest on ${rows[0].label}`}
                     orientation="horizontal"
-                    height={AXIS_HEIGHT + rows.length * BAR_HEIGHT}
+                    height={CHART_PADDING + rows.length * BAR_HEIGHT}
                     data={rows}
                     xKey="label"
                     yKey="costCents"
-                    yTickCount={3}
+                    yDomain={[0, rows.at(-1).costCents * LABEL_ROOM_FACTOR]}
+                    showValuesOnTopOfBars
+                    showXAxisLabels={false}
+                    showHorizontalGridLines={false}
                     formatYLabel={formatUnitCost}
                 />
             )}

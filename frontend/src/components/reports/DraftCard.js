@@ -7,74 +7,83 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useIsWide } from "../../hooks/useIsWide";
 import { sharedStyles } from "../../theme/sharedStyles";
-import { colors, spacing } from "../../theme/tokens";
+import { colors, radii, spacing } from "../../theme/tokens";
 import ActionButton from "../common/ActionButton";
 import Caption from "../common/Caption";
+import Icon from "../common/Icon";
+import Selectable from "../common/Selectable";
 import Notice from "../feedback/Notice";
-import OptionRow from "../forms/OptionRow";
 import DeleteDraftButton from "./DeleteDraftButton";
 
-// The width of OptionRow's checkbox and the gap after it.
-const CHECKBOX_INDENT = 40;
+const DraftSummary = ({ report }) => (
+    <View style={styles.summary}>
+        <Text variant="titleMedium" numberOfLines={2}>
+            {report.campaign.title}
+        </Text>
+        <Text variant="bodyMedium">{summarizeMeasures(report)}</Text>
+        <Caption>
+            {report.title} · {formatPeriod(report.period_start, report.period_end)}
+        </Caption>
+        <Caption>
+            {report.campaign.reference} · {AD_PLATFORM_LABELS[report.platform]}
+        </Caption>
+        {Boolean(report.notes) && <Caption numberOfLines={2}>Notes: {report.notes}</Caption>}
+    </View>
+);
 
 const DraftCard = ({ report, isSelected, onToggle, onEditNotes }) => {
     const navigation = useNavigation();
     const isWide = useIsWide();
     const { id, campaign, notes, publish_error } = report;
+    const unselectedIcon = publish_error ? "checkbox-blank-off-outline" : "checkbox-blank-outline";
 
     return (
         <View
             role="group"
             aria-label={`${report.title} for ${campaign.reference}`}
-            style={[
-                sharedStyles.card,
-                styles.card,
-                isWide && styles.wideCard,
-                isSelected && styles.selected,
-            ]}
+            style={[sharedStyles.card, styles.card, isSelected && styles.selected]}
         >
-            <View style={isWide && sharedStyles.fill}>
-                <OptionRow
+            <View style={isWide && sharedStyles.row}>
+                <Selectable
                     role="checkbox"
-                    label={campaign.title}
                     isSelected={isSelected}
                     disabled={Boolean(publish_error)}
                     onPress={() => onToggle(id)}
-                />
-                <View style={styles.details}>
-                    <Text variant="labelLarge">{summarizeMeasures(report)}</Text>
-                    <Caption>
-                        {report.title} · {formatPeriod(report.period_start, report.period_end)}
-                    </Caption>
-                    <Caption>
-                        {campaign.reference} · {AD_PLATFORM_LABELS[report.platform]}
-                    </Caption>
-                    {Boolean(notes) && (
-                        <Text variant="bodyMedium" numberOfLines={2}>
-                            {notes}
-                        </Text>
-                    )}
-                    {publish_error && (
-                        <Notice tone="warning" title="Can't be published" message={publish_error} />
-                    )}
+                    style={[styles.checkbox, isWide && sharedStyles.fill]}
+                >
+                    <View style={styles.checkboxContent}>
+                        <Icon
+                            name={isSelected ? "checkbox-marked" : unselectedIcon}
+                            size={24}
+                            color={isSelected ? colors.primary : colors.outline}
+                        />
+                        <DraftSummary report={report} />
+                    </View>
+                </Selectable>
+                <View style={[sharedStyles.wrappingRow, styles.actions]}>
+                    <ActionButton
+                        mode="text"
+                        compact
+                        label={notes ? "Edit notes" : "Add notes"}
+                        needsConnection
+                        onPress={() => onEditNotes(report)}
+                    />
+                    <ActionButton
+                        mode="text"
+                        compact
+                        label="Preview"
+                        onPress={() => navigation.navigate("ReportView", { id })}
+                    />
+                    <DeleteDraftButton report={report} />
                 </View>
             </View>
-            <View style={styles.actions}>
-                <ActionButton
-                    mode="text"
-                    compact
-                    label={notes ? "Edit notes" : "Add notes"}
-                    needsConnection
-                    onPress={() => onEditNotes(report)}
+            {publish_error && (
+                <Notice
+                    tone="warning"
+                    title="This draft can't be published"
+                    message={publish_error}
                 />
-                <ActionButton
-                    mode="text"
-                    compact
-                    label="Preview"
-                    onPress={() => navigation.navigate("ReportView", { id })}
-                />
-                <DeleteDraftButton report={report} />
-            </View>
+            )}
         </View>
     );
 };
@@ -82,19 +91,10 @@ const DraftCard = ({ report, isSelected, onToggle, onEditNotes }) => {
 export default memo(DraftCard);
 
 const styles = StyleSheet.create({
-    card: { paddingVertical: spacing.xs },
-    wideCard: {
-        flexDirection: "row",
-        alignItems: "flex-start",
-        gap: spacing.md,
-        paddingBottom: spacing.md,
-    },
+    card: { padding: spacing.sm },
     selected: { borderColor: colors.primary },
-    details: { gap: spacing.xs, marginLeft: CHECKBOX_INDENT },
-    actions: {
-        flexDirection: "row",
-        flexWrap: "wrap",
-        justifyContent: "flex-end",
-        marginRight: -spacing.sm,
-    },
+    checkbox: { padding: spacing.sm, borderRadius: radii.md },
+    checkboxContent: { flexDirection: "row", gap: spacing.md },
+    summary: { flex: 1, gap: spacing.xs },
+    actions: { justifyContent: "flex-end" },
 });

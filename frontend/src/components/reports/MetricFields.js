@@ -53,7 +53,7 @@ const MetricFields = ({ form }) => {
     const renderAddButton = (label) => (
         <ActionButton
             key={label}
-            mode="contained-tonal"
+            mode="text"
             compact
             icon="plus"
             label={label || "Other figure"}
@@ -76,7 +76,7 @@ const MetricFields = ({ form }) => {
                     />
                 );
             })}
-            <View role="group" aria-label="Add a figure" style={sharedStyles.wrappingRow}>
+            <View role="group" aria-label="Add a figure" style={styles.addButtons}>
                 {unusedLabels.map(renderAddButton)}
                 {renderAddButton("")}
             </View>
@@ -90,6 +90,7 @@ const MetricFields = ({ form }) => {
 export default MetricFields;
 
 const styles = StyleSheet.create({
+    addButtons: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.sm },
     customFigure: {
         padding: spacing.md,
         borderRadius: radii.md,

@@ -24,7 +24,10 @@ const ReportActions = ({ report }) => {
                     />
                 )}
                 {isDraft ? (
-                    <PublishButton label="Publish" reportIds={[report.id]} />
+                    <PublishButton
+                        label="Publish"
+                        reportIds={report.publish_error ? [] : [report.id]}
+                    />
                 ) : (
                     <DownloadButton
                         mode="contained"

@@ -11,7 +11,7 @@ import CorrectionButton from "./CorrectionButton";
 import ReportFields from "./ReportFields";
 import RestoredInputNotice from "./RestoredInputNotice";
 
-const INVALID_FORM_ERROR = { message: "Check the fields marked in red." };
+const INVALID_FORM_ERROR = { message: "Some fields above need fixing." };
 
 const ReportForm = ({ title, campaign, report, initialValues, storedValues, storeValues }) => {
     const navigation = useNavigation();
@@ -28,18 +28,14 @@ const ReportForm = ({ title, campaign, report, initialValues, storedValues, stor
     const { subscribe, formState } = form;
     const hasFieldErrors = Object.keys(formState.errors).length > 0;
 
-    useEffect(
-        () =>
-            subscribe({
-                formState: { values: true },
-                callback: ({ values }) => storeValues(values),
-            }),
-        [subscribe, storeValues],
-    );
+    useEffect(() => {
+        const storeChanges = ({ values }) =>
+            storeValues(JSON.stringify(values) === JSON.stringify(initialValues) ? null : values);
+        return subscribe({ formState: { values: true }, callback: storeChanges });
+    }, [subscribe, storeValues, initialValues]);
 
     const discardChanges = () => {
         form.reset(initialValues);
-        storeValues(null);
         setIsRestored(false);
     };
 

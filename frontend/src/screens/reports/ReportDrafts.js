@@ -58,7 +58,8 @@ const ReportDrafts = ({ navigation }) => {
             footer={hasDrafts && <SelectionBar selection={selection} />}
             actions={
                 <ActionButton
-                    mode="contained-tonal"
+                    mode="text"
+                    compact
                     icon="tray-arrow-up"
                     label="Import"
                     needsConnection
@@ -72,8 +73,8 @@ const ReportDrafts = ({ navigation }) => {
                 header={
                     hasDrafts && (
                         <Caption variant="bodyMedium">
-                            Artists can't see these drafts. Publish up to {MAX_PUBLISH_COUNT} at a
-                            time.
+                            Publish up to {MAX_PUBLISH_COUNT} drafts at a time. Until then, only the
+                            team can see them.
                         </Caption>
                     )
                 }
