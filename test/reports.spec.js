@@ -20,7 +20,8 @@ test("acceptance 9: a draft report stays hidden until it is published", async ({
     staff,
     campaign,
 }) => {
-    const staffPage = await openApp(staff, `/staff/campaigns/${campaign.id}/reports/new`);
+    const staffPage = await openApp(staff, `/staff/campaigns/${campaign.id}`);
+    await getButton(staffPage, "New report").click();
     await getButton(staffPage, "Link clicks").click();
     await fillReportForm(staffPage, {
         Title: "First week",

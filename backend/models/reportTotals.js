@@ -22,6 +22,11 @@ const RELEASE_SQL = `
     array_agg(distinct destination::text) as destinations,
     max(created_at) as last_created_at`;
 
+// The limit forces an index lookup. For a large account, a plain join scans every account's totals.
+const TOTALS_JOIN_SQL = `left join lateral (
+    select * from report_totals where campaign_id = campaigns.id limit 1
+) as totals on true`;
+
 const LATEST_RELEASE_FIRST = {
     direction: "desc",
     columns: { last_created_at: "timestamptz", id: "uuid" },
@@ -29,7 +34,7 @@ const LATEST_RELEASE_FIRST = {
 
 const selectPaidCampaigns = (db, userId) =>
     db("campaigns")
-        .leftJoin("report_totals", "campaign_id", "id")
+        .joinRaw(TOTALS_JOIN_SQL)
         .where({ user_id: userId })
         .whereNotIn("status", UNPAID_STATUSES);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect } from "vitest";
+import { sendReportNotice } from "../jobs/reportNotices.js";
 import {
     collectMail,
     createCampaign,
@@ -56,6 +57,15 @@ describe("publishing one report", () => {
         expect(await fetchTimelineNotes(artist, campaign)).toEqual([
             "Report published: “Week 1” (Mar 1, 2026 – Mar 7, 2026).",
         ]);
+    });
+
+    test("drops its mail if the report is erased first", async ({ server, staff, campaign }) => {
+        const report = await createPublishedReport(staff, campaign);
+        await server.db("reports").delete();
+
+        await sendReportNotice(server.context, { reportIds: [report.id] });
+
+        expect(server.inbox.messages).toEqual([]);
     });
 
     test("counts its spend against the budget", async ({ artist, staff, campaign }) => {

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { AD_PLATFORM_LABELS, findFigureId } from "../figures.js";
 import { centsSchema, createTextSchema, dateSchema, idSchema } from "./fields.js";
 
-export const MAX_REPORT_TITLE_LENGTH = 120;
+const MAX_REPORT_TITLE_LENGTH = 120;
 export const MAX_REPORT_NOTES_LENGTH = 5_000;
 export const MAX_CORRECTION_NOTE_LENGTH = 300;
 export const MAX_METRIC_COUNT = 50;

@@ -4,6 +4,8 @@ import { requests } from "./support/mockApi";
 import { ARTIST, CAMPAIGN, STAFF } from "./support/records";
 import { fillField, pressControl, renderApp } from "./support/renderApp";
 
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+
 const ACTIVE_CAMPAIGN = {
     ...CAMPAIGN,
     status: "active",
@@ -71,7 +73,7 @@ test("a report opens from Detail and draws its chart", async () => {
     const [chartFrame] = screen.UNSAFE_getByType(ThemedBarChart).children;
     fireEvent(chartFrame, "layout", { nativeEvent: { layout: { width: 340 } } });
 
-    expect(screen.getByLabelText("Bar chart: Views over 2 days")).toBeVisible();
+    expect(await screen.findByLabelText("Bar chart: Views over 2 days")).toBeVisible();
 });
 
 test("the budget explains an overspend", async () => {
@@ -108,7 +110,7 @@ test("restored input can be discarded", async () => {
     await pressControl("Go back");
     await pressControl("Edit");
 
-    await pressControl("Discard changes");
+    await pressControl("Start over");
     await pressControl("Discard");
 
     expect(screen.getByLabelText("Views")).toHaveDisplayValue("12400");

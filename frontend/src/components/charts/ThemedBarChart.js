@@ -1,8 +1,13 @@
-// Import this only from lazy screens, so that the chart library stays out of the web's first load.
-import { useState } from "react";
+import { lazy, Suspense, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { BarChart } from "react-native-chart-kit/v2";
 import { colors, fonts, spacing } from "../../theme/tokens";
+import Spinner from "../feedback/Spinner";
+
+// Expo puts a module that two lazy screens import statically into the web app's first load.
+const BarChart = lazy(async () => {
+    const chartKit = await import("react-native-chart-kit/v2");
+    return { default: chartKit.BarChart };
+});
 
 const CHART_THEME = {
     background: colors.surface,
@@ -25,14 +30,16 @@ const ThemedBarChart = ({ description, height, ...chartProps }) => {
             style={[styles.frame, { height }]}
         >
             {width > 0 && (
-                <BarChart
-                    accessibilityLabel={description}
-                    theme={CHART_THEME}
-                    width={width}
-                    height={height}
-                    barRadius={3}
-                    {...chartProps}
-                />
+                <Suspense fallback={<Spinner size="small" />}>
+                    <BarChart
+                        accessibilityLabel={description}
+                        theme={CHART_THEME}
+                        width={width}
+                        height={height}
+                        barRadius={3}
+                        {...chartProps}
+                    />
+                </Suspense>
             )}
         </View>
     );

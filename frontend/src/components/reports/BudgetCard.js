@@ -14,7 +14,7 @@ const formatOptionalCents = (cents) => cents > 0 && formatCents(cents);
 
 const BudgetRows = ({ campaign, budget }) => (
     <>
-        <DetailRow label="Budget" value={formatCents(budget.budget_cents)} />
+        <DetailRow label="Ad budget" value={formatCents(budget.budget_cents)} />
         <DetailRow label="Spent" value={formatReportedSpend(budget.spent_cents)} />
         <DetailRow label="Refunded" value={formatOptionalCents(budget.refunded_cents)} />
         <DetailRow

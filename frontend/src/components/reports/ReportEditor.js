@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useReportForm } from "../../hooks/reports";
 import { useDraft } from "../../hooks/useDraft";
+import RestoredDraftNotice from "../brief/RestoredDraftNotice";
 import ActionButton from "../common/ActionButton";
 import ErrorNotice from "../feedback/ErrorNotice";
 import OfflineHint from "../feedback/OfflineHint";
@@ -9,7 +10,6 @@ import ButtonRow from "../layout/ButtonRow";
 import ScrollScreen from "../layout/ScrollScreen";
 import CorrectionButton from "./CorrectionButton";
 import ReportFields from "./ReportFields";
-import RestoredInputNotice from "./RestoredInputNotice";
 
 const INVALID_FORM_ERROR = { message: "Some fields above need fixing." };
 
@@ -62,7 +62,7 @@ const ReportForm = ({ title, campaign, report, initialValues, storedValues, stor
                 </>
             }
         >
-            {isRestored && <RestoredInputNotice onDiscard={discardChanges} />}
+            {isRestored && <RestoredDraftNotice onStartOver={discardChanges} />}
             <ReportFields form={form} report={report} />
         </ScrollScreen>
     );
