@@ -1,7 +1,8 @@
+import { pipeline } from "node:stream/promises";
 import { getExportFileName } from "@cuebrief/domain/accounting";
 import { listAccountingEntries, sumAccountingEntries } from "../models/accountingEntries.js";
 import { listPaymentAlerts } from "../models/paymentAlerts.js";
-import { writeAccountingCsv } from "../services/accountingExport.js";
+import { generateAccountingCsv } from "../services/accountingExport.js";
 import { sendData, sendPage } from "./envelope.js";
 
 // @route   GET /api/staff/accounting/totals
@@ -21,7 +22,7 @@ export const getEntries = async (req, res) => {
 // @access  Staff
 export const exportEntries = async (req, res) => {
     res.attachment(getExportFileName(req.validQuery));
-    await writeAccountingCsv(req.app.locals.db, req.validQuery, res);
+    await pipeline(generateAccountingCsv(req.app.locals.db, req.validQuery), res);
 };
 
 // @route   GET /api/staff/accounting/alerts

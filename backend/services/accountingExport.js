@@ -1,9 +1,8 @@
-import { pipeline } from "node:stream/promises";
 import { AMOUNT_LABELS, ENTRY_KIND_LABELS } from "@cuebrief/domain/accounting";
 import { formatCentsAsDecimal } from "@cuebrief/domain/money";
 import { formatReceiptNumber } from "@cuebrief/domain/payments";
 import { createZonedFormatter } from "@cuebrief/domain/timeZones";
-import { stringify } from "csv-stringify";
+import { stringify } from "csv-stringify/sync";
 import { listAccountingEntries } from "../models/accountingEntries.js";
 
 const BATCH_SIZE = 500;
@@ -12,9 +11,6 @@ const BATCH_SIZE = 500;
 const SEMICOLON_BEFORE_FORMULA = /;(?=[\s"]*[=+\-@])/g;
 
 const CSV_OPTIONS = {
-    // Excel reads a file as UTF-8 only if it has a byte order mark.
-    bom: true,
-    header: true,
     escape_formulas: true,
     cast: {
         string: (text) => text.replace(SEMICOLON_BEFORE_FORMULA, ";'"),
@@ -37,27 +33,27 @@ const buildColumns = (timeZone) => ({
     processor_id: "Stripe ID",
 });
 
-// Reads in batches, so memory stays flat and a slow download holds no database connection.
-async function* generateRows(db, period) {
+/**
+ * Yields the entries of `period` as chunks of CSV, oldest first. Each chunk is one query, so memory
+ * stays flat and a slow download holds no database connection.
+ */
+export async function* generateAccountingCsv(db, period) {
+    const options = { ...CSV_OPTIONS, columns: buildColumns(period.time_zone) };
     const formatInstant = createZonedFormatter(period.time_zone);
+    const buildRecord = (entry) => ({
+        ...entry,
+        local_time: formatInstant(entry.occurred_at),
+        kind_label: ENTRY_KIND_LABELS[entry.kind],
+        receipt: formatReceiptNumber(entry.receipt_number),
+    });
+
+    // Excel reads a file as UTF-8 only if it has a byte order mark.
+    yield stringify([], { ...options, bom: true, header: true });
     let cursor;
     do {
         const query = { ...period, cursor, limit: BATCH_SIZE };
         const { rows, nextCursor } = await listAccountingEntries(db, query, "asc");
-        yield* rows.map((entry) => ({
-            ...entry,
-            local_time: formatInstant(entry.occurred_at),
-            kind_label: ENTRY_KIND_LABELS[entry.kind],
-            receipt: formatReceiptNumber(entry.receipt_number),
-        }));
+        yield stringify(rows.map(buildRecord), options);
         cursor = nextCursor;
     } while (cursor);
 }
-
-/** Writes the entries of `period` to the stream `destination` as CSV, oldest first. */
-export const writeAccountingCsv = (db, period, destination) =>
-    pipeline(
-        generateRows(db, period),
-        stringify({ ...CSV_OPTIONS, columns: buildColumns(period.time_zone) }),
-        destination,
-    );
