@@ -24,13 +24,16 @@ export const useArtworkUploader = (path, onUploaded) => {
     const removeUpload = (key) =>
         setUploads((current) => current.filter((upload) => upload.key !== key));
 
-    const sendUpload = async ({ key, asset }) => {
+    const sendUpload = async ({ key, asset, earlierImages }) => {
         updateUpload(key, { progress: 0, error: null });
         try {
             const image = await uploadFile(path, asset, {
                 maxBytes: MAX_ARTWORK_BYTES,
                 onProgress: (progress) => updateUpload(key, { progress }),
             });
+            if (earlierImages.some(({ id }) => id === image.id)) {
+                showToast("You've already added that image.");
+            }
             await onUploaded(image);
             removeUpload(key);
         } catch (error) {
@@ -59,7 +62,7 @@ export const useArtworkUploader = (path, onUploaded) => {
         // Browsers and older Android pickers ignore selectionLimit.
         if (assets.length > selectionLimit) showToast(TOO_MANY_IMAGES);
         for (const asset of assets.slice(0, selectionLimit)) {
-            const upload = { key: randomUUID(), asset };
+            const upload = { key: randomUUID(), asset, earlierImages: images };
             setUploads((current) => [...current, upload]);
             sendUpload(upload);
         }

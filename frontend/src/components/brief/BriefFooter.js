@@ -24,11 +24,9 @@ const LiveTotal = ({ form, packages, savedTotalCents }) => {
     return (
         <>
             <Caption numberOfLines={1}>
-                {isChanged ? `Was ${formatCents(savedTotalCents)}` : adPackage.name}
+                {isChanged ? `Was ${formatCents(savedTotalCents)}` : `Total · ${adPackage.name}`}
             </Caption>
-            <Text variant="titleMedium">
-                {formatCents(total_cents)} <Caption>total</Caption>
-            </Text>
+            <Text variant="titleMedium">{formatCents(total_cents)}</Text>
         </>
     );
 };

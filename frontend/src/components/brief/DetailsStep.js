@@ -50,7 +50,7 @@ const DetailsStep = ({ form, uploader, registerField }) => {
             </SectionCard>
             <CreativeSection form={form} uploader={uploader} registerField={registerField} />
             <Caption style={sharedStyles.centeredText}>
-                Saving doesn't charge you. You can edit until you pay.
+                Saving is free. You can edit until you pay.
             </Caption>
         </>
     );
