@@ -75,6 +75,16 @@ test("Use https repairs an http link", async () => {
     expect(screen.getByLabelText("Content link")).toHaveDisplayValue("https://youtu.be/a1");
 });
 
+test("text typed just before leaving is in the draft", async () => {
+    await openForm(NEW_PATH);
+    await fillField("Content link", "youtu.be/a1");
+
+    await pressControl("Go back");
+    await pressControl("Create");
+
+    expect(await screen.findByLabelText("Content link")).toHaveDisplayValue("youtu.be/a1");
+});
+
 if (Platform.OS === "android") {
     test("the back button returns to the previous step", async () => {
         const addListener = jest.spyOn(BackHandler, "addEventListener");

@@ -1,9 +1,13 @@
 import { findPackageById, pickChangedFields } from "@cuebrief/domain/briefForm";
 import { createBriefFormSchema } from "@cuebrief/domain/schemas/briefForm";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useMemo, useRef } from "react";
+import { useCallback, useEffect, useMemo, useRef } from "react";
+import { useDebouncedCallback } from "use-debounce";
 import { useApiForm } from "./useApiForm";
 import { BRIEF_STEPS } from "./useBriefSteps";
+
+const DRAFT_DEBOUNCE_MS = 400;
+const DRAFT_MAX_WAIT_MS = 3_000;
 
 // These show an error as soon as they change. Other fields wait for Next or Save.
 const LIVE_FIELD_NAMES = ["duration_days", "countries", "preferred_start_date"];
@@ -18,13 +22,29 @@ const useBaselineSync = ({ getValues, reset }, baseline) => {
     }, [baseline, getValues, reset]);
 };
 
+/** Stores the form in its draft on each step, after a pause in typing, and on leaving. */
 const useDraftSync = ({ getValues, subscribe }, baseline, stepIndex, updateDraft) => {
+    const storeDraft = useCallback(
+        (fields) =>
+            updateDraft({
+                stepIndex,
+                changes: pickChangedFields(getValues(), baseline),
+                ...fields,
+            }),
+        [baseline, getValues, stepIndex, updateDraft],
+    );
+    // Each write also persists the query cache, which is too much work for every keystroke.
+    const storeDraftLater = useDebouncedCallback(storeDraft, DRAFT_DEBOUNCE_MS, {
+        maxWait: DRAFT_MAX_WAIT_MS,
+        flushOnExit: true,
+    });
+
     useEffect(() => {
-        const storeChanges = () =>
-            updateDraft({ stepIndex, changes: pickChangedFields(getValues(), baseline) });
-        storeChanges();
-        return subscribe({ formState: { values: true }, callback: storeChanges });
-    }, [baseline, getValues, stepIndex, subscribe, updateDraft]);
+        storeDraft();
+        return subscribe({ formState: { values: true }, callback: () => storeDraftLater() });
+    }, [storeDraft, storeDraftLater, subscribe]);
+
+    return { storeDraft, cancelPendingWrite: storeDraftLater.cancel };
 };
 
 // React Hook Form revalidates on change only after a submit, and Next is not one.
@@ -69,20 +89,26 @@ export const useBriefForm = ({
         schema,
         defaultValues: { ...baseline, ...draft.changes },
         sendRequest: async (values) => {
+            await storeDraft({ wasSent: true });
             await assertPriceIsCurrent(values.package_id);
-            await draft.updateDraft({ wasSent: true });
             return sendBrief(values, draft.idempotencyKey).catch((error) => {
                 steps.showInvalidField((name) => Boolean(error.errors?.[name]));
                 throw error;
             });
         },
         onSuccess: ({ id }) => {
+            cancelPendingWrite();
             draft.deleteDraft();
             if (navigation.isFocused()) onSaved(id);
         },
     });
     useBaselineSync(form, baseline);
-    useDraftSync(form, baseline, steps.index, draft.updateDraft);
+    const { storeDraft, cancelPendingWrite } = useDraftSync(
+        form,
+        baseline,
+        steps.index,
+        draft.updateDraft,
+    );
     useRevalidation(form);
 
     const setFields = (changes) => {

@@ -60,5 +60,5 @@ const BriefForm = ({ title, copiedCampaign, editedCampaign, ...formOptions }) =>
     );
 };
 
-// Each keystroke stores the draft, which renders BriefLoader.
+// Each write to the draft renders BriefLoader.
 export default memo(BriefForm);
