@@ -26,8 +26,9 @@ const Checkout = ({ navigation, route }) => {
 
     const renderContent = (campaign) => {
         if (isPayable(campaign)) return <CheckoutReview campaign={campaign} />;
-        if (phase !== "confirming")
+        if (phase !== "confirming") {
             return <CheckoutOutcome campaign={campaign} onClose={returnToDetail} />;
+        }
         return (
             <PaymentConfirmation
                 paymentId={attempt.payment.id}
