@@ -10,7 +10,7 @@ const listCampaignBlockers = (campaign) => {
         campaign.has_open_payment && `${reference} has an open payment attempt.`,
         campaign.has_open_dispute && `${reference} has an open dispute.`,
         refund_owed_cents > 0 &&
-            `A refund of ${formatCents(refund_owed_cents)} is owed for ${reference}.`,
+            `${reference} is owed a refund of ${formatCents(refund_owed_cents)}.`,
         campaign.has_unexpected_charge && `${reference} has an unexpected charge to refund.`,
     ];
     return messages

@@ -109,7 +109,7 @@ describe("deletion is blocked by", () => {
     test("a refund owed", async ({ server, artist, staff }) => {
         await createCampaignInStatus({ server, artist, staff }, "rejected");
 
-        await expectBlocked(staff, artist, "refund of $230.00 is owed");
+        await expectBlocked(staff, artist, "is owed a refund of $230.00");
     });
 
     test("an unrefunded unexpected charge", async ({ server, artist, staff }) => {

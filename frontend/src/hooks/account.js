@@ -1,9 +1,16 @@
+import { emailChangeSchema } from "@cuebrief/domain/schemas/auth";
 import { api } from "../api/client";
 import { useSession } from "../context/SessionContext";
 import { useToast } from "../context/ToastContext";
 import { useApiForm } from "./useApiForm";
 import { useApiMutation } from "./useApiMutation";
 import { useApiQuery, usePagedQuery } from "./useApiQuery";
+
+/** The query behind the session's `user`. Its `data` is that user, so it is never missing. */
+export const useAccount = () => ({
+    ...useApiQuery("/account", { meta: { isTransient: true } }),
+    data: useSession().user,
+});
 
 /** A write whose response is the updated user. */
 const useAccountMutation = (sendRequest) =>
@@ -22,6 +29,15 @@ export const useAccountForm = ({ successMessage, onSaved, ...formOptions }) => {
         },
     });
 };
+
+export const useEmailChangeForm = (onSaved) =>
+    useAccountForm({
+        schema: emailChangeSchema,
+        defaultValues: { email: "", current_password: "" },
+        sendRequest: (values) => api.put("/account/email", values),
+        successMessage: "Email changed. We sent it a code.",
+        onSaved,
+    });
 
 /** Returns the handler for the `{ token, user }` that a password change or reset responds with. */
 export const useSessionAfterPasswordChange = () => {

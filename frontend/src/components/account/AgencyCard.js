@@ -4,47 +4,57 @@ import CountBadge from "../common/CountBadge";
 import ListRow from "../layout/ListRow";
 import SectionCard from "../layout/SectionCard";
 
+const STAFF_LINKS = [
+    {
+        screenName: "SavedReplies",
+        icon: "message-text-fast-outline",
+        title: "Saved replies",
+        description: "Answers that the whole team can use",
+    },
+    {
+        screenName: "DeletionRequests",
+        icon: "account-remove-outline",
+        title: "Deletion requests",
+        description: "Accounts waiting to be deleted",
+    },
+];
+
+const ADMIN_LINKS = [
+    {
+        screenName: "Team",
+        icon: "account-group-outline",
+        title: "Team",
+        description: "Invite and deactivate colleagues",
+    },
+    {
+        screenName: "Packages",
+        icon: "tag-multiple-outline",
+        title: "Packages",
+        description: "The budgets that artists can book",
+    },
+    {
+        screenName: "BusinessDetails",
+        icon: "office-building-outline",
+        title: "Business details",
+        description: "Shown on receipts, emails and terms",
+    },
+    ...STAFF_LINKS,
+];
+
 const AgencyCard = ({ isAdmin }) => {
     const navigation = useNavigation();
-    const deletionRequestCount = useDeletionRequestCount();
+    const badgeCounts = { DeletionRequests: useDeletionRequestCount() };
 
     return (
         <SectionCard title="Agency">
-            {isAdmin && (
-                <>
-                    <ListRow
-                        icon="account-group-outline"
-                        title="Team"
-                        description="Invite and deactivate colleagues"
-                        onPress={() => navigation.navigate("Team")}
-                    />
-                    <ListRow
-                        icon="tag-multiple-outline"
-                        title="Packages"
-                        description="The budgets that artists can book"
-                        onPress={() => navigation.navigate("Packages")}
-                    />
-                    <ListRow
-                        icon="office-building-outline"
-                        title="Business details"
-                        description="Shown on receipts, emails and terms"
-                        onPress={() => navigation.navigate("BusinessDetails")}
-                    />
-                </>
-            )}
-            <ListRow
-                icon="message-text-fast-outline"
-                title="Saved replies"
-                description="Answers that the whole team can use"
-                onPress={() => navigation.navigate("SavedReplies")}
-            />
-            <ListRow
-                icon="account-remove-outline"
-                title="Deletion requests"
-                description="Accounts waiting to be deleted"
-                trailing={<CountBadge count={deletionRequestCount} />}
-                onPress={() => navigation.navigate("DeletionRequests")}
-            />
+            {(isAdmin ? ADMIN_LINKS : STAFF_LINKS).map(({ screenName, ...rowProps }) => (
+                <ListRow
+                    key={screenName}
+                    {...rowProps}
+                    trailing={<CountBadge count={badgeCounts[screenName]} />}
+                    onPress={() => navigation.navigate(screenName)}
+                />
+            ))}
         </SectionCard>
     );
 };

@@ -6,13 +6,11 @@ import { sharedStyles } from "../../theme/sharedStyles";
 import { spacing } from "../../theme/tokens";
 import ListRow from "../layout/ListRow";
 import ConfirmEmailDialog from "./ConfirmEmailDialog";
-import EmailDialog from "./EmailDialog";
 
 const ConfirmEmailNotice = () => {
     const { user } = useSession();
     const isOnline = useIsOnline();
     const codeDialog = useDisclosure();
-    const emailDialog = useDisclosure();
     if (user.email_confirmed_at) return null;
 
     return (
@@ -25,14 +23,9 @@ const ConfirmEmailNotice = () => {
                 disabled={!isOnline}
                 onPress={codeDialog.open}
             />
-            {codeDialog.isOpen && !emailDialog.isOpen && (
-                <ConfirmEmailDialog
-                    email={user.email}
-                    onChangeEmail={emailDialog.open}
-                    onClose={codeDialog.close}
-                />
+            {codeDialog.isOpen && (
+                <ConfirmEmailDialog email={user.email} onClose={codeDialog.close} />
             )}
-            {emailDialog.isOpen && <EmailDialog onClose={emailDialog.close} />}
         </View>
     );
 };

@@ -33,7 +33,7 @@ const NoticesCard = ({ user }) => {
                 disabled={!isOnline}
                 trailing={
                     <Switch
-                        aria-label={SWITCH_LABEL}
+                        accessibilityLabel={SWITCH_LABEL}
                         value={isEnabled}
                         disabled={!isOnline}
                         onValueChange={toggleNotices}

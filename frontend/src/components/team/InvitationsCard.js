@@ -1,12 +1,11 @@
 import { formatRecentTime } from "@cuebrief/domain/dates";
 import { api } from "../../api/client";
 import { useInvitations } from "../../hooks/team";
-import PersonHeading from "../account/PersonHeading";
 import Caption from "../common/Caption";
 import QueryState from "../feedback/QueryState";
 import ShowMoreButton from "../feedback/ShowMoreButton";
 import SectionCard from "../layout/SectionCard";
-import ActionMenu from "./ActionMenu";
+import PersonRow from "./PersonRow";
 
 const EXPIRED_CHIP = { label: "Expired", icon: "clock-alert-outline", tone: "warning" };
 
@@ -32,15 +31,14 @@ const describeInvitation = ({ is_admin, invited_at }) =>
     `Invited ${is_admin ? "as an admin " : ""}${formatRecentTime(invited_at)}`;
 
 const renderInvitation = (invitation) => (
-    <PersonHeading
+    <PersonRow
         key={invitation.id}
         name={invitation.email}
         description={describeInvitation(invitation)}
         chip={invitation.is_expired && EXPIRED_CHIP}
         tone="neutral"
-    >
-        <ActionMenu name={invitation.email} actions={listActions(invitation)} />
-    </PersonHeading>
+        actions={listActions(invitation)}
+    />
 );
 
 const InvitationsCard = () => {

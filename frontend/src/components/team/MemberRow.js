@@ -1,7 +1,6 @@
 import { api } from "../../api/client";
 import { useSession } from "../../context/SessionContext";
-import PersonHeading from "../account/PersonHeading";
-import ActionMenu from "./ActionMenu";
+import PersonRow from "./PersonRow";
 
 const listActions = ({ id, display_name: name, is_admin, deactivated_at }) => {
     const path = `/admin/team/${id}`;
@@ -46,16 +45,13 @@ const MemberRow = ({ member }) => {
     const isCurrentUser = useSession().user.id === member.id;
 
     return (
-        <PersonHeading
+        <PersonRow
             name={member.display_name}
             description={isCurrentUser ? `${member.email} (you)` : member.email}
             chip={getChip(member)}
             tone={member.deactivated_at ? "neutral" : "primary"}
-        >
-            {!isCurrentUser && (
-                <ActionMenu name={member.display_name} actions={listActions(member)} />
-            )}
-        </PersonHeading>
+            actions={isCurrentUser ? [] : listActions(member)}
+        />
     );
 };
 

@@ -10,12 +10,13 @@ import Columns from "../../components/layout/Columns";
 import ScrollScreen from "../../components/layout/ScrollScreen";
 import SectionCard from "../../components/layout/SectionCard";
 import { useSession } from "../../context/SessionContext";
+import { useAccount } from "../../hooks/account";
 
 const Account = () => {
     const { user, isStaff } = useSession();
 
     return (
-        <ScrollScreen isWide title="Account">
+        <ScrollScreen isWide title="Account" query={useAccount()}>
             <ProfileHeader user={user} />
             <ConfirmEmailNotice />
             <Columns

@@ -7,7 +7,7 @@ const SECTIONS = [
     {
         title: "What you buy",
         paragraphs: [
-            "You brief a campaign, and people on our team review it, place paid ads for it and report back. Creating or paying for a campaign doesn't start the ads. They start when its status is Active, and a preferred start date is a wish, not a booking.",
+            "You brief a campaign, and people on our team review it, place paid ads for it and report back. Creating or paying for a campaign doesn't start the ads. They start when its status is Active, and a preferred start date is not guaranteed.",
             "Results depend on your content, the audience and the platform. Views, followers, streams and earnings are not guaranteed. Reports are published by the team and are not live feeds.",
             "A Spotify campaign sends ad traffic to your music link. We don't sell streams or promise playlist placement.",
         ],
