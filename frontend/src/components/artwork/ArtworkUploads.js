@@ -30,7 +30,7 @@ const UploadStatus = ({ upload, uploader }) => {
                     />
                 )}
                 <ActionButton
-                    mode="text"
+                    mode="outlined"
                     label="Dismiss"
                     onPress={() => uploader.removeUpload(upload.key)}
                 />

@@ -14,17 +14,18 @@ import OfflineHint from "../feedback/OfflineHint";
 const hasValidLink = ({ destination, content_url }) =>
     destination !== null && !checkLink(content_url, destination).error;
 
-const LiveTotal = ({ form, packages, savedTotalCents }) => {
+const LiveTotal = ({ form, packages, savedTotalCents, showsPackageName }) => {
     const packageId = useWatch({ control: form.control, name: "package_id" });
     const adPackage = findPackageById(packages, packageId);
     if (!adPackage) return <Caption>No package chosen yet</Caption>;
 
     const { total_cents } = calculatePrice(adPackage.ad_budget_cents);
+    const label = showsPackageName ? `Total · ${adPackage.name}` : "Total with fee";
     const isChanged = savedTotalCents !== undefined && savedTotalCents !== total_cents;
     return (
         <>
             <Caption numberOfLines={1}>
-                {isChanged ? `Was ${formatCents(savedTotalCents)}` : `Total · ${adPackage.name}`}
+                {isChanged ? `Was ${formatCents(savedTotalCents)}` : label}
             </Caption>
             <Text variant="titleMedium">{formatCents(total_cents)}</Text>
         </>
@@ -40,7 +41,12 @@ const BriefFooter = ({ form, steps, packages, savedTotalCents, isUploading }) =>
             {steps.isLast && <ErrorNotice error={form.error} />}
             <View style={sharedStyles.wrappingRow}>
                 <View role="status" aria-label="Total" style={styles.total}>
-                    <LiveTotal form={form} packages={packages} savedTotalCents={savedTotalCents} />
+                    <LiveTotal
+                        form={form}
+                        packages={packages}
+                        savedTotalCents={savedTotalCents}
+                        showsPackageName={steps.index === 0}
+                    />
                 </View>
                 {steps.index > 0 && (
                     <ActionButton
