@@ -48,6 +48,6 @@ export const startServer = async (context, { webDirectory } = {}) => {
 /** Calls `stop` and exits on a termination signal or an uncaught error. */
 export const stopOnSignal = ({ logger }, stop) =>
     closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err }) => {
-        if (err) logger.error({ err }, "uncaught error");
+        if (err) logger.error({ stack: err.stack }, "uncaught error");
         await stop();
     });
