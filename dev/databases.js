@@ -27,7 +27,7 @@ const quoteDatabaseName = (databaseUrl) => pg.escapeIdentifier(getDatabaseName(d
 const replaceDatabaseName = (databaseUrl, name) =>
     Object.assign(new URL(databaseUrl), { pathname: `/${name}` }).href;
 
-const runOnMaintenanceDatabase = async (databaseUrl, callback) => {
+export const runOnMaintenanceDatabase = async (databaseUrl, callback) => {
     try {
         return await runWithConnection(replaceDatabaseName(databaseUrl, "postgres"), callback);
     } catch (error) {

@@ -1,8 +1,6 @@
 // The refund due is the total that the artist is to get back, so earlier refunds count toward it.
 // The refund owed is the part of it that has not been sent yet.
 
-export const getReturnedCents = (campaign) => campaign.refunded_cents + campaign.charged_back_cents;
-
 /** Unlike a budget summary's `remaining_cents`, this does not subtract earlier refunds. */
 export const getUnspentCents = ({ budget_cents, spent_cents }) =>
     Math.max(0, budget_cents - (spent_cents ?? 0));

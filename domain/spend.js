@@ -1,9 +1,9 @@
 // Decides which of a campaign's reports count in its totals.
+
 import { countDaysBetween, formatPeriod } from "./dates.js";
 import { AD_PLATFORM_LABELS, RESULT_FIGURE_IDS, SUMMABLE_FIGURE_IDS } from "./figures.js";
 import { hasMeasure, readMeasures, SPEND, SUMMABLE_MEASURES } from "./measures.js";
-
-export const UNPAID_STATUSES = ["awaiting_payment", "cancelled"];
+import { getReturnedTotal, UNPAID_STATUSES } from "./statuses.js";
 
 const isOverlapping = (a, b) =>
     a.platform === b.platform && a.period_start <= b.period_end && b.period_start <= a.period_end;
@@ -52,10 +52,10 @@ const sumMeasure = (reports, measure) =>
  * spend. `remaining_cents` is the budget neither reported as spent nor returned; never negative.
  */
 export const summarizeBudget = (campaign, reports) => {
-    const { ad_budget_cents, refunded_cents, charged_back_cents } = campaign;
+    const { ad_budget_cents, refunded_cents } = campaign;
     const countedReports = selectCountedReports(rankPublishedReports(reports), SPEND);
     const spentCents = sumMeasure(countedReports, SPEND);
-    const usedCents = (spentCents ?? 0) + refunded_cents + charged_back_cents;
+    const usedCents = (spentCents ?? 0) + getReturnedTotal(campaign);
     const periodEnds = countedReports.map(({ period_end }) => period_end);
     return {
         budget_cents: ad_budget_cents,

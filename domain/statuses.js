@@ -10,6 +10,8 @@ export const STATUS_LABELS = {
 
 export const STATUS_IDS = Object.keys(STATUS_LABELS);
 
+export const UNPAID_STATUSES = ["awaiting_payment", "cancelled"];
+
 /** Paid for and not finished. */
 export const LIVE_STATUSES = ["paid", "in_review", "active"];
 
@@ -27,5 +29,7 @@ export const listNextStatuses = (status, actor) =>
 export const isAwaitingPayment = (campaign) =>
     campaign.status === "awaiting_payment" && !campaign.work_started;
 
-export const isFullyRefunded = (campaign) =>
-    campaign.refunded_cents + campaign.charged_back_cents >= campaign.total_cents;
+/** Returns the cents that have gone back to the card, by refund or chargeback. */
+export const getReturnedTotal = (campaign) => campaign.refunded_cents + campaign.charged_back_cents;
+
+export const isFullyRefunded = (campaign) => getReturnedTotal(campaign) >= campaign.total_cents;

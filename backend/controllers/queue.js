@@ -1,11 +1,6 @@
-import { ValidationError } from "../errors.js";
-import {
-    countQueueEntries,
-    findQueueEntry,
-    listQueueEntries,
-    updateAssignee,
-} from "../models/queue.js";
+import { countQueueEntries, findQueueEntry, listQueueEntries } from "../models/queue.js";
 import { listActiveStaff } from "../models/users.js";
+import { setAssignee } from "../services/team.js";
 import { sendData, sendPage } from "./envelope.js";
 
 // @route   GET /api/staff/queue
@@ -37,11 +32,6 @@ export const getAssignees = async (req, res) => {
 // @route   PUT /api/staff/campaigns/:id/assignee
 // @access  Staff
 export const assignCampaign = async (req, res) => {
-    const { db } = req.app.locals;
-    const { assignee_id } = req.body;
-    if (assignee_id && !(await listActiveStaff(db)).some(({ id }) => id === assignee_id)) {
-        throw new ValidationError({ assignee_id: "Choose an active member of the team." });
-    }
-    await updateAssignee(db, req.campaign.id, assignee_id);
-    sendData(res, await findQueueEntry(db, req.campaign.id));
+    await setAssignee(req.app.locals, req.campaign.id, req.body.assignee_id);
+    sendData(res, await findQueueEntry(req.app.locals.db, req.campaign.id));
 };

@@ -1,5 +1,5 @@
 import { SUMMABLE_FIGURE_IDS } from "@cuebrief/domain/figures";
-import { UNPAID_STATUSES } from "@cuebrief/domain/spend";
+import { UNPAID_STATUSES } from "@cuebrief/domain/statuses";
 import { selectPage } from "./paging.js";
 
 const FIGURE_SUMS_SQL = SUMMABLE_FIGURE_IDS.map(

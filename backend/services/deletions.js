@@ -4,8 +4,7 @@ import { ConflictError } from "../errors.js";
 import { findCampaign } from "../models/campaigns.js";
 import { listCampaignSettlements, listDeletionRequests } from "../models/deletionRequests.js";
 import { eraseContent, eraseProfile, listUserIdsDeletedSince } from "../models/erasure.js";
-import { removeJobsForRecords } from "../models/jobRemoval.js";
-import { enqueueJob } from "../models/jobs.js";
+import { enqueueJob, removeJobsForRecords } from "../models/jobs.js";
 import {
     listOwnedReportIds,
     listUnpaidCampaignIds,

@@ -1,22 +1,17 @@
 import { hash, verify } from "@node-rs/argon2";
+import pLimit from "p-limit";
 import { HttpError } from "../errors.js";
 
 const MAX_QUEUE_LENGTH = 500;
 
-let queueTail = Promise.resolve();
-let queueLength = 0;
+// One Argon2 task at a time, so that a burst of sign-ins occupies a single core.
+const hashQueue = pLimit(1);
 
-/** Runs one Argon2 task at a time, so that a burst of sign-ins occupies a single core. */
 const enqueueHashTask = async (task) => {
-    if (queueLength >= MAX_QUEUE_LENGTH) {
+    if (hashQueue.pendingCount >= MAX_QUEUE_LENGTH) {
         throw new HttpError(503, "A lot of people are signing in. Try again in a moment.");
     }
-    queueLength += 1;
-    const result = queueTail.then(task);
-    queueTail = Promise.allSettled([result]).then(() => {
-        queueLength -= 1;
-    });
-    return result;
+    return hashQueue(task);
 };
 
 // Keyboards encode accented letters differently; NFKC makes the same password match on each.

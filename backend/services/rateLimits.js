@@ -1,13 +1,25 @@
 // A limit is `{ name, maxCount, windowMinutes, keyFields }`. It keeps one counter for each
 // combination of the values that a caller, such as `{ ip, email, userId }`, has in `keyFields`.
+
 import { hash } from "node:crypto";
 import { formatCount } from "@cuebrief/domain/numbers";
+import ipaddr from "ipaddr.js";
 import { HttpError } from "../errors.js";
 import { createRateLimiter } from "../models/rateLimits.js";
 
+// One IPv6 subscriber controls a whole /64, so its addresses share their counters.
+const getNetwork = (ip) => {
+    if (!ipaddr.isValid(ip)) return ip;
+    return ipaddr.process(ip).toByteArray().slice(0, 8);
+};
+
 // Hashed, so that the table holds no email or IP address.
-const buildKey = ({ keyFields }, caller) =>
-    hash("sha256", JSON.stringify(keyFields.map((field) => caller[field])));
+const buildKey = ({ keyFields }, caller) => {
+    const values = keyFields.map((field) =>
+        field === "ip" ? getNetwork(caller.ip) : caller[field],
+    );
+    return hash("sha256", JSON.stringify(values));
+};
 
 const createRateLimitError = ({ msBeforeNext }) => {
     const seconds = Math.max(1, Math.ceil(msBeforeNext / 1_000));

@@ -1,7 +1,8 @@
-import { ConflictError } from "../errors.js";
+import { ConflictError, ValidationError } from "../errors.js";
+import { updateAssignee } from "../models/queue.js";
 import { deleteUserSessions } from "../models/sessions.js";
 import { lockTeam, unassignCampaigns } from "../models/team.js";
-import { listActiveAdmins, updateUser } from "../models/users.js";
+import { listActiveAdmins, lockUser, updateUser } from "../models/users.js";
 import { revokeInvitations } from "./invitations.js";
 
 const updateMember = async (trx, memberId, changes) => {
@@ -27,4 +28,19 @@ export const deactivateStaff = ({ db }, memberId) =>
         await deleteUserSessions(trx, memberId);
         await unassignCampaigns(trx, memberId);
         return member;
+    });
+
+/** A null `assigneeId` unassigns. The lock orders this against the assignee's deactivation. */
+export const setAssignee = ({ db }, campaignId, assigneeId) =>
+    db.transaction(async (trx) => {
+        const activeStaff = {
+            id: assigneeId,
+            role: "staff",
+            deactivated_at: null,
+            deleted_at: null,
+        };
+        if (assigneeId && !(await lockUser(trx, activeStaff))) {
+            throw new ValidationError({ assignee_id: "Choose an active member of the team." });
+        }
+        await updateAssignee(trx, campaignId, assigneeId);
     });

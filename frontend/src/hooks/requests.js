@@ -1,10 +1,9 @@
+import { UNPAID_STATUSES } from "@cuebrief/domain/statuses";
 import { usePagedQuery } from "./useApiQuery";
-
-const NEVER_PAID_STATUSES = ["awaiting_payment", "cancelled"];
 
 export const useRequests = (campaign) =>
     usePagedQuery(`/campaigns/${campaign.id}/requests`, {
-        enabled: !NEVER_PAID_STATUSES.includes(campaign.status),
+        enabled: !UNPAID_STATUSES.includes(campaign.status),
         isPolling: true,
     });
 

@@ -1,10 +1,10 @@
 import { formatCents, formatCentsAsDecimal } from "@cuebrief/domain/money";
-import { getReturnedCents } from "@cuebrief/domain/refundDue";
 import {
     MAX_NOTE_LENGTH,
     outcomeSchema,
     refundDueFormSchema,
 } from "@cuebrief/domain/schemas/timeline";
+import { getReturnedTotal } from "@cuebrief/domain/statuses";
 import { useWatch } from "react-hook-form";
 import { Text } from "react-native-paper";
 import { useApiForm } from "../../hooks/useApiForm";
@@ -15,7 +15,7 @@ import ListRow from "../layout/ListRow";
 
 const describeRefundLimits = (campaign) => {
     const limit = `From $0 to the ${formatCents(campaign.total_cents)} paid.`;
-    const returnedCents = getReturnedCents(campaign);
+    const returnedCents = getReturnedTotal(campaign);
     return returnedCents > 0
         ? `${limit} The ${formatCents(returnedCents)} already returned counts toward it.`
         : `${limit} It shows as owed until you send it in Stripe.`;
