@@ -1,7 +1,7 @@
 import { emailSchema } from "@cuebrief/domain/schemas/fields";
 import { buildScreenPath } from "@cuebrief/domain/screenPaths";
 import { createContext } from "./config/context.js";
-import { migrateDatabase } from "./config/database.js";
+import { closeDatabase, migrateDatabase } from "./config/database.js";
 import { runEntryPoint } from "./config/entryPoint.js";
 import { parseSettings, readEnvironment } from "./config/settings.js";
 import { HttpError, StartupError } from "./errors.js";
@@ -28,7 +28,7 @@ await runEntryPoint(async () => {
     } catch (error) {
         throw convertToStartupError(error);
     } finally {
-        await context.db.destroy();
+        await closeDatabase(context.db);
     }
     const url = settings.PUBLIC_URL + buildScreenPath("AcceptInvitation");
     console.log(`Sent an admin invitation to ${email}.\nEnter its code at ${url}`);

@@ -1,5 +1,6 @@
 import nodemailer from "nodemailer";
 import pino from "pino";
+import { createSessionLoader } from "../services/sessions.js";
 import { createDatabase } from "./database.js";
 
 const SMTP_TIMEOUT_MS = 15_000;
@@ -16,5 +17,6 @@ export const createContext = ({ settings, processor }) => {
         greetingTimeout: SMTP_TIMEOUT_MS,
         socketTimeout: SMTP_TIMEOUT_MS,
     });
-    return { settings, processor, logger, mailer, db: createDatabase(settings, logger) };
+    const db = createDatabase(settings, logger);
+    return { settings, processor, logger, mailer, db, sessionLoader: createSessionLoader(db) };
 };

@@ -8,22 +8,36 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../migrations", import.meta.
 const CONNECTION_TIMEOUT_MS = 5_000;
 
 // By default pg returns bigint and numeric as strings, and date as a local Date that shifts days.
-const types = new pg.TypeOverrides();
+export const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 types.setTypeParser(pg.types.builtins.DATE, String);
 
-export const createDatabase = (settings, logger) =>
-    knex({
+export const createDatabase = (settings, logger) => {
+    const pool = new pg.Pool({
+        connectionString: settings.DATABASE_URL,
+        connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+        max: settings.DATABASE_POOL_SIZE,
+        keepAlive: true,
+        types,
+    });
+    // The pool replaces a lost connection, but an "error" event with no listener ends the process.
+    const logLostConnection = ({ message }) => logger.warn(`database connection lost: ${message}`);
+    pool.on("error", logLostConnection);
+    pool.on("connect", (client) => client.on("error", logLostConnection));
+
+    return knex({
         client: "pg",
-        connection: { connectionString: settings.DATABASE_URL, types },
-        pool: { min: 0, max: settings.DATABASE_POOL_SIZE },
-        acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,
+        connectionPool: pool,
+        userParams: { pool },
         migrations: { directory: MIGRATIONS_DIRECTORY },
         // Keeps bound values, such as password hashes, out of error messages and logs.
         compileSqlOnError: false,
         log: { warn: (message) => logger.warn(message), error: (message) => logger.error(message) },
     });
+};
+
+export const closeDatabase = (db) => db.userParams.pool.end();
 
 /** Runs `callback` on a connection outside the pool, and closes it. */
 export const runWithConnection = async (databaseUrl, callback) => {

@@ -1,5 +1,7 @@
-import { selectPage } from "./paging.js";
+import { briefFieldsSchema } from "@cuebrief/domain/schemas/campaigns";
+import { buildPage, selectPage } from "./paging.js";
 import { buildContainsPattern } from "./search.js";
+import { defineStatement, runStatement } from "./statements.js";
 
 const CARD_COLUMNS = [
     "id",
@@ -46,13 +48,40 @@ const NEWEST_UPDATE_FIRST = {
     columns: { updated_at: "timestamptz", id: "uuid" },
 };
 
+const INSERTED_COLUMNS = [
+    ...Object.keys(briefFieldsSchema.shape),
+    ...["package_name", "ad_budget_cents", "fee_cents", "total_cents"],
+    ...["user_id", "idempotency_key", "reference"],
+];
+
+export const INSERT_CAMPAIGN = defineStatement(
+    "insert_campaign",
+    `insert into campaigns (${INSERTED_COLUMNS})
+    values (${INSERTED_COLUMNS.map((column) => `:${column}`)})
+    on conflict do nothing returning ${CAMPAIGN_COLUMNS}`,
+);
+
+export const FIND_CAMPAIGN = defineStatement(
+    "find_campaign",
+    `select ${CAMPAIGN_COLUMNS} from campaigns where id = :id`,
+);
+
+export const LIST_FIRST_CARDS = defineStatement(
+    "list_first_cards",
+    `select ${CARD_COLUMNS} from campaigns where user_id = :user_id
+    order by updated_at desc, id desc limit :limit + 1`,
+);
+
 /** Returns undefined if the reference, or the user's idempotency key, is already in use. */
 export const insertCampaign = async (db, fields) => {
-    const [campaign] = await db("campaigns").insert(fields, CAMPAIGN_COLUMNS).onConflict().ignore();
+    const [campaign] = await runStatement(db, INSERT_CAMPAIGN, fields);
     return campaign;
 };
 
-export const findCampaign = (db, id) => db("campaigns").where({ id }).first(CAMPAIGN_COLUMNS);
+export const findCampaign = async (db, id) => {
+    const [campaign] = await runStatement(db, FIND_CAMPAIGN, { id });
+    return campaign;
+};
 
 export const findCampaignByIdempotencyKey = (db, userId, idempotencyKey) =>
     db("campaigns")
@@ -70,7 +99,13 @@ export const updateCampaign = async (db, id, changes) => {
     return campaign;
 };
 
-export const listCampaignCards = (db, ownerId, { status, q, ...page }) => {
+export const listCampaignCards = async (db, ownerId, { status, q, ...page }) => {
+    const isHomeScreenPage = ownerId && !status && !q && !page.cursor;
+    if (isHomeScreenPage) {
+        const rows = await runStatement(db, LIST_FIRST_CARDS, { user_id: ownerId, ...page });
+        return buildPage(rows, NEWEST_UPDATE_FIRST, page.limit);
+    }
+
     const query = db("campaigns").select(CARD_COLUMNS);
     if (ownerId) query.where({ user_id: ownerId });
     if (status) query.where({ status });

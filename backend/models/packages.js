@@ -1,4 +1,5 @@
 import { selectPage } from "./paging.js";
+import { defineStatement, runStatement } from "./statements.js";
 
 const CATALOGUE_ORDER = {
     direction: "asc",
@@ -10,7 +11,16 @@ export const insertPackage = async (db, fields) => {
     return adPackage;
 };
 
-export const findPackage = (db, id) => db("packages").where({ id }).first();
+export const FIND_PACKAGE = defineStatement(
+    "find_package",
+    `select id, destination, name, ad_budget_cents, min_days, max_days, active
+    from packages where id = :id`,
+);
+
+export const findPackage = async (db, id) => {
+    const [adPackage] = await runStatement(db, FIND_PACKAGE, { id });
+    return adPackage;
+};
 
 export const listActivePackages = (db) =>
     db("packages").where({ active: true }).orderBy(Object.keys(CATALOGUE_ORDER.columns));

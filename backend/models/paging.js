@@ -28,6 +28,13 @@ const decodeCursor = (cursor, sqlTypes) => {
     }
 };
 
+/** `rows` has up to `limit` + 1 rows; the extra one tells that another page follows. */
+export const buildPage = (rows, order, limit) => ({
+    rows: rows.slice(0, limit),
+    nextCursor:
+        rows.length > limit ? encodeCursor(rows[limit - 1], Object.keys(order.columns)) : null,
+});
+
 /**
  * Runs `query` for one page, by keyset. `order.columns` maps each sort column to its SQL type;
  * together the columns must be unique, not null and selected. Returns `{ rows, nextCursor }`.
@@ -46,8 +53,5 @@ export const selectPage = async (query, order, { cursor, limit }) => {
     }
     for (const column of columns) query.orderBy(column, order.direction);
 
-    // The extra row tells whether another page follows.
-    const rows = await query.limit(limit + 1);
-    const nextCursor = rows.length > limit ? encodeCursor(rows[limit - 1], columns) : null;
-    return { rows: rows.slice(0, limit), nextCursor };
+    return buildPage(await query.limit(limit + 1), order, limit);
 };

@@ -1,11 +1,16 @@
+import { defineStatement, runStatement } from "./statements.js";
+
+const LIST_SESSION_USERS = defineStatement(
+    "list_session_users",
+    `select token_hash, users.id, role, is_admin from sessions join users on users.id = user_id
+    where token_hash = any(:tokenHashes) and expires_at > now()
+        and deactivated_at is null and deleted_at is null`,
+);
+
 export const insertSession = (db, fields) => db("sessions").insert(fields);
 
-export const findSessionUser = (db, tokenHash) =>
-    db("sessions")
-        .join("users", "users.id", "sessions.user_id")
-        .where({ token_hash: tokenHash, deactivated_at: null, deleted_at: null })
-        .where("expires_at", ">", db.fn.now())
-        .first("users.id", "role", "is_admin");
+export const listSessionUsers = (db, tokenHashes) =>
+    runStatement(db, LIST_SESSION_USERS, { tokenHashes });
 
 export const deleteSession = (db, tokenHash) =>
     db("sessions").where({ token_hash: tokenHash }).delete();

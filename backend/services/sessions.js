@@ -1,6 +1,7 @@
 import { hash, randomBytes } from "node:crypto";
+import DataLoader from "dataloader";
 import { addDays } from "date-fns/addDays";
-import { deleteSession, findSessionUser, insertSession } from "../models/sessions.js";
+import { deleteSession, insertSession, listSessionUsers } from "../models/sessions.js";
 
 const SESSION_LIFETIME_DAYS = 30;
 
@@ -17,7 +18,21 @@ export const startSession = async (db, userId) => {
     return token;
 };
 
+/**
+ * Looks up the tokens of all requests in one event-loop turn with one query. Nothing is cached,
+ * so a sign-out takes effect at once on every server.
+ */
+export const createSessionLoader = (db) =>
+    new DataLoader(
+        async (tokenHashes) => {
+            const users = await listSessionUsers(db, tokenHashes);
+            const usersByHash = new Map(users.map((user) => [user.token_hash, user]));
+            return tokenHashes.map((tokenHash) => usersByHash.get(tokenHash));
+        },
+        { cache: false, batchScheduleFn: setImmediate },
+    );
+
 /** Returns `{ id, role, is_admin }`, or undefined if the session has ended. */
-export const findUserByToken = ({ db }, token) => findSessionUser(db, hashToken(token));
+export const findUserByToken = ({ sessionLoader }, token) => sessionLoader.load(hashToken(token));
 
 export const endSession = ({ db }, token) => deleteSession(db, hashToken(token));

@@ -216,7 +216,8 @@ describe("during a processor outage", () => {
         );
         await vi.waitUntil(() => createIntent.mock.calls.length === requestCount, 60_000);
 
-        expect(server.db.client.pool.numUsed()).toBe(0);
+        const { idleCount, totalCount } = server.db.userParams.pool;
+        expect(idleCount).toBe(totalCount);
         await artist.get("/campaigns").expect(200);
         await responses;
     });

@@ -2,8 +2,9 @@ import { test as baseTest, describe, expect } from "vitest";
 import { LOOPBACK } from "../../dev/fakeServices.js";
 import { createApp } from "../app.js";
 import { createContext } from "../config/context.js";
+import { closeDatabase } from "../config/database.js";
+import { startHttpServer } from "../httpServer.js";
 import { deleteExpiredRecords } from "../jobs/cleanup.js";
-import { startHttpServer } from "../lifecycle.js";
 import {
     fetchResetCode,
     listTablesContaining,
@@ -100,7 +101,7 @@ describe("wrong passwords", () => {
         });
         await sendWrongPasswords({ url: `http://${LOOPBACK}:${port}` }, artist, 10);
         await stop();
-        await context.db.destroy();
+        await closeDatabase(context.db);
 
         expect((await requestSignIn(server, artist.user.email)).status).toBe(429);
     });

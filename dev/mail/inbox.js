@@ -2,7 +2,7 @@ import { once } from "node:events";
 import express from "express";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
-import { startHttpServer } from "../../backend/lifecycle.js";
+import { startHttpServer } from "../../backend/httpServer.js";
 import { renderInboxPage } from "./inboxPage.js";
 
 /** Starts an SMTP server that keeps mail in memory, and an HTTP server that shows it. */

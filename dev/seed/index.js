@@ -1,5 +1,5 @@
 import { createApp } from "../../backend/app.js";
-import { startHttpServer } from "../../backend/lifecycle.js";
+import { startHttpServer } from "../../backend/httpServer.js";
 import { LOOPBACK } from "../fakeServices.js";
 import { createAccounts, setUpAgency } from "./accounts.js";
 import { createBackdater } from "./backdating.js";

@@ -1,7 +1,7 @@
 import cors from "cors";
 import express from "express";
 import Stripe from "stripe";
-import { startHttpServer } from "../../backend/lifecycle.js";
+import { startHttpServer } from "../../backend/httpServer.js";
 import { createStripeApi } from "./api.js";
 import { createControlApi } from "./controlApi.js";
 import { createLedger, StripeApiError } from "./ledger.js";

@@ -3,8 +3,9 @@ import { runOnce } from "graphile-worker";
 import { createTemporaryDatabase, dropDatabase } from "../../../dev/databases.js";
 import { createLocalContext, LOOPBACK, startFakeServices } from "../../../dev/fakeServices.js";
 import { createApp } from "../../app.js";
+import { closeDatabase } from "../../config/database.js";
+import { startHttpServer } from "../../httpServer.js";
 import { buildWorkerOptions } from "../../jobs/worker.js";
-import { startHttpServer } from "../../lifecycle.js";
 
 /**
  * Starts the real app on a free port, with its own database, fake Stripe and mail inbox.
@@ -45,7 +46,7 @@ export const startTestServer = async ({ webDirectory, environment } = {}) => {
 
     const stop = async () => {
         await httpServer.stop();
-        await Promise.all([fakeServices.stop(), context.db.destroy()]);
+        await Promise.all([fakeServices.stop(), closeDatabase(context.db)]);
         await dropDatabase(databaseUrl);
     };
 
