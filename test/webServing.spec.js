@@ -28,3 +28,14 @@ test("a missing file answers 404, not the page", async ({ server }) => {
 
     expect(status).toBe(404);
 });
+
+test("the first load is under 1 MB compressed, fonts included", async ({ page, server }) => {
+    await page.goto(server.url);
+    await expect(page.getByRole("button", { name: "Sign in" })).toBeVisible();
+
+    const byteCounts = await page.evaluate(() =>
+        performance.getEntries().map(({ encodedBodySize = 0 }) => encodedBodySize),
+    );
+
+    expect(byteCounts.reduce((total, byteCount) => total + byteCount)).toBeLessThan(1_000_000);
+});
