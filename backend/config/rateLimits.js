@@ -38,3 +38,15 @@ export const INVITATION_MAIL_LIMITS = defineLimits("invitation-mail", [
 export const DELETION_REQUEST_LIMITS = defineLimits("deletion-request", [
     { keyFields: ["userId"], maxCount: 10, windowMinutes: 60 },
 ]);
+
+export const PAY_LIMITS = defineLimits("pay", [
+    { keyFields: ["userId"], maxCount: 500, windowMinutes: 60 },
+]);
+
+export const PDF_LIMITS = defineLimits("pdf", [
+    { keyFields: ["userId"], maxCount: 120, windowMinutes: 5 },
+]);
+
+export const ARTWORK_UPLOAD_LIMITS = defineLimits("artwork-upload", [
+    { keyFields: ["userId"], maxCount: 100, windowMinutes: 60 },
+]);

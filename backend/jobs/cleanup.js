@@ -1,3 +1,4 @@
+import { deleteExpiredArtwork } from "../models/artwork.js";
 import { deleteExpiredCodes } from "../models/mailedCodes.js";
 import { deleteExpiredRateLimits } from "../models/rateLimits.js";
 import { deleteExpiredSessions } from "../models/sessions.js";
@@ -7,5 +8,6 @@ export const deleteExpiredRecords = async ({ db }) => {
     await deleteExpiredSessions(db);
     await deleteExpiredCodes(db);
     await deleteExpiredRateLimits(db);
+    await deleteExpiredArtwork(db);
     await repeatRecentErasures(db);
 };

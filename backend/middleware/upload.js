@@ -3,7 +3,7 @@ import { describeOversizedFile } from "@cuebrief/domain/uploads";
 import multer from "multer";
 import { HttpError, ValidationError } from "../errors.js";
 
-/** A route's `bodyParser` for a multipart body with one `file`. Sets `req.file` and `req.body`. */
+/** Parses a multipart body with one `file`. Sets `req.file` and `req.body`. */
 export const receiveFile = (maxBytes) => {
     const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldNestingDepth: 0 };
     const parseMultipart = promisify(multer({ limits, defParamCharset: "utf8" }).single("file"));

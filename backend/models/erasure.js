@@ -1,3 +1,5 @@
+import { ERASED_LINK } from "@cuebrief/domain/links";
+
 // Every table or column that holds text about an account belongs in this file.
 
 const ERASED_PROFILE = {
@@ -11,7 +13,7 @@ const ERASED_PROFILE = {
 // Payments refer to the campaign, so its row stays, with values that satisfy its constraints.
 const ERASED_BRIEF = {
     title: "Deleted campaign",
-    content_url: "https://deleted.invalid/",
+    content_url: ERASED_LINK,
     audience_notes: "",
     artist_name: "",
     release_name: "",

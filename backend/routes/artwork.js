@@ -4,19 +4,13 @@ import {
     artworkSelectionSchema,
 } from "@cuebrief/domain/schemas/artwork";
 import { pageQuerySchema } from "@cuebrief/domain/schemas/fields";
+import { ARTWORK_UPLOAD_LIMITS } from "../config/rateLimits.js";
 import * as artwork from "../controllers/artwork.js";
 import { limitRequests } from "../middleware/rateLimit.js";
-import { receiveFile } from "../middleware/upload.js";
 import { findArtwork } from "../models/artwork.js";
 import { campaignResource } from "./resources.js";
 
 const imageResource = { name: "image", find: findArtwork };
-
-const receiveImage = receiveFile(MAX_ARTWORK_BYTES);
-
-const limitUploads = limitRequests([
-    { name: "artwork-upload", maxCount: 100, windowMinutes: 60, keyFields: ["userId"] },
-]);
 
 export default [
     {
@@ -34,8 +28,8 @@ export default [
         summary: "Upload an image and add it to a campaign",
         access: "artist",
         resource: campaignResource,
-        bodyParser: receiveImage,
-        rateLimit: limitUploads,
+        maxFileBytes: MAX_ARTWORK_BYTES,
+        rateLimit: limitRequests(ARTWORK_UPLOAD_LIMITS),
         handler: artwork.uploadCampaignArtwork,
     },
     {
@@ -61,8 +55,8 @@ export default [
         path: "/artwork",
         summary: "Upload an image for a brief that is not saved yet",
         access: "artist",
-        bodyParser: receiveImage,
-        rateLimit: limitUploads,
+        maxFileBytes: MAX_ARTWORK_BYTES,
+        rateLimit: limitRequests(ARTWORK_UPLOAD_LIMITS),
         handler: artwork.uploadDraftArtwork,
     },
     {

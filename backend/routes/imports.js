@@ -1,7 +1,6 @@
 import { MAX_IMPORT_BYTES } from "@cuebrief/domain/imports";
 import { importRequestSchema } from "@cuebrief/domain/schemas/imports";
 import * as imports from "../controllers/imports.js";
-import { receiveFile } from "../middleware/upload.js";
 
 export default [
     {
@@ -9,7 +8,7 @@ export default [
         path: "/staff/imports/preview",
         summary: "Show what importing an ad platform's export would do, and save nothing",
         access: "staff",
-        bodyParser: receiveFile(MAX_IMPORT_BYTES),
+        maxFileBytes: MAX_IMPORT_BYTES,
         body: importRequestSchema,
         handler: imports.createImportPreview,
     },
@@ -18,7 +17,7 @@ export default [
         path: "/staff/imports",
         summary: "Turn an ad platform's export into draft reports, all or none",
         access: "staff",
-        bodyParser: receiveFile(MAX_IMPORT_BYTES),
+        maxFileBytes: MAX_IMPORT_BYTES,
         body: importRequestSchema,
         handler: imports.createImport,
     },

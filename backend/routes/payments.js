@@ -1,12 +1,9 @@
 import { paymentQuerySchema, paySchema } from "@cuebrief/domain/schemas/payments";
 import express from "express";
+import { PAY_LIMITS, PDF_LIMITS } from "../config/rateLimits.js";
 import * as payments from "../controllers/payments.js";
 import { limitRequests } from "../middleware/rateLimit.js";
 import { campaignResource, paymentResource } from "./resources.js";
-
-// Each Pay calls the processor, and each receipt is rendered on request.
-const PAY_LIMIT = { name: "pay", keyFields: ["userId"], maxCount: 500, windowMinutes: 60 };
-const RECEIPT_LIMIT = { name: "receipt", keyFields: ["userId"], maxCount: 120, windowMinutes: 5 };
 
 export default [
     {
@@ -16,7 +13,7 @@ export default [
         access: "artist",
         resource: campaignResource,
         body: paySchema,
-        rateLimit: limitRequests([PAY_LIMIT]),
+        rateLimit: limitRequests(PAY_LIMITS),
         handler: payments.payForCampaign,
     },
     {
@@ -41,7 +38,7 @@ export default [
         summary: "Download a charged payment's receipt as a PDF",
         access: "user",
         resource: paymentResource,
-        rateLimit: limitRequests([RECEIPT_LIMIT]),
+        rateLimit: limitRequests(PDF_LIMITS),
         handler: payments.downloadReceipt,
     },
     {

@@ -5,7 +5,9 @@ import {
     reportRevisionSchema,
     reportSchema,
 } from "@cuebrief/domain/schemas/reports";
+import { PDF_LIMITS } from "../config/rateLimits.js";
 import * as reports from "../controllers/reports.js";
+import { limitRequests } from "../middleware/rateLimit.js";
 import { findReport } from "../models/reports.js";
 import { campaignResource } from "./resources.js";
 
@@ -43,6 +45,7 @@ export default [
         summary: "Download a report as a PDF",
         access: "user",
         resource: reportResource,
+        rateLimit: limitRequests(PDF_LIMITS),
         handler: reports.downloadReport,
     },
     {

@@ -8,7 +8,7 @@ const MAX_QUEUE_LENGTH = 500;
 const hashQueue = pLimit(1);
 
 const enqueueHashTask = async (task) => {
-    if (hashQueue.pendingCount >= MAX_QUEUE_LENGTH) {
+    if (hashQueue.activeCount + hashQueue.pendingCount >= MAX_QUEUE_LENGTH) {
         throw new HttpError(503, "A lot of people are signing in. Try again in a moment.");
     }
     return hashQueue(task);

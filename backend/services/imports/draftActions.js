@@ -33,6 +33,7 @@ const planUpdate = (draft, fields, adExport) => {
         action: "update",
         changes: {
             ...columns,
+            ...(!isSameSpend && { has_edited_figures: false }),
             metrics: mergeMetrics(draft, isSameSpend ? draft.metrics : [], metrics),
             ...(!hasSameScope(draft, fields) && { title }),
             ...((adExport.hasDays || !isSameSpend) && { by_day }),

@@ -2,7 +2,7 @@ import { buildMetrics } from "@cuebrief/domain/figures";
 import { insertReports } from "../../models/reports.js";
 import { createCampaignInStatus, readData } from "./factories.js";
 
-export const WEEK_1 = { title: "Week 1", period_start: "2026-03-01", period_end: "2026-03-07" };
+const WEEK_1 = { title: "Week 1", period_start: "2026-03-01", period_end: "2026-03-07" };
 export const WEEK_2 = { title: "Week 2", period_start: "2026-03-08", period_end: "2026-03-14" };
 export const FULL_RUN = { title: "Final", period_start: "2026-03-01", period_end: "2026-03-14" };
 /** Partly overlaps both weeks. */

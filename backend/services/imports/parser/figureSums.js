@@ -8,7 +8,7 @@ const SUMMABLE_FIELDS = ["spend", ...SUMMABLE_FIGURE_IDS];
 const ROUNDING_TOLERANCE = 0.005;
 
 /** Sums the figures that the items of `figuresList` have, except reach. */
-export const sumFigures = (figuresList) => {
+const sumFigures = (figuresList) => {
     const sums = {};
     for (const field of SUMMABLE_FIELDS.filter((name) => figuresList[0]?.[name] !== undefined)) {
         const sum = figuresList.reduce((total, figures) => total + figures[field], 0);
