@@ -13,7 +13,7 @@ export const completeLinkStep = async (page, link = YOUTUBE_LINK) => {
 };
 
 /** Completes step 2 of a blank form. */
-export const completePlanStep = async (page, { packageName = "Single", startDate } = {}) => {
+const completePlanStep = async (page, { packageName = "Single", startDate } = {}) => {
     await getRadio(page, packageName).click();
     await getButton(page, "Add US & Canada").click();
     if (startDate) await getStartDateInput(page).fill(startDate);

@@ -13,3 +13,7 @@ export const sendFromComposer = async (page, text) => {
     await submitMessage(page, text);
     await expect(getThread(page)).toContainText(`${text}Sent`);
 };
+
+/** Presses the conversation button on Campaign Detail or Staff Campaign. */
+export const openConversation = (page) =>
+    page.getByRole("button", { name: /^Message the|unread message|message needs a reply/ }).click();
