@@ -1,5 +1,10 @@
 export const AD_PLATFORM_LABELS = { meta: "Meta Ads", google: "Google Ads", tiktok: "TikTok Ads" };
 
+export const AD_PLATFORM_OPTIONS = Object.entries(AD_PLATFORM_LABELS).map(([value, label]) => ({
+    value,
+    label,
+}));
+
 /** Where each destination's ads usually run. A typed report that names no platform gets this one. */
 export const DEFAULT_AD_PLATFORMS = {
     youtube: "google",

@@ -2,6 +2,9 @@ import { DESTINATION_IDS, DESTINATIONS } from "./destinations.js";
 
 export const MAX_LINK_LENGTH = 2_048;
 
+/** Replaces the link of a deleted account's campaign. */
+export const ERASED_LINK = "https://deleted.invalid/";
+
 const SPOTIFY_URI = /^spotify:(track|album|artist|playlist|episode|show):([a-z0-9]+)$/i;
 const SCHEMELESS_LINK = /^(?:[a-z0-9-]+\.)+[a-z]{2,}\//i;
 const WEB_LINK = /https?:\/\/.+/i;

@@ -43,7 +43,7 @@ const DESCRIBERS_BY_STATUS = {
     awaiting_payment: () => ({
         actor: "artist",
         title: "Pay to send it to the team",
-        detail: "The team reviews your brief once it's paid. Until then you can edit or cancel it.",
+        detail: "The team reviews your brief once it's paid. You can edit or cancel it before you pay.",
     }),
     paid: (campaign) =>
         describeReview(

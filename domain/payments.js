@@ -5,7 +5,7 @@ export const PAYMENT_STATUS_LABELS = {
     refunded: "Refunded",
 };
 
-export const CHARGED_STATUSES = ["succeeded", "refunded"];
+const CHARGED_STATUSES = ["succeeded", "refunded"];
 
 export const isCharged = (payment) => CHARGED_STATUSES.includes(payment.status);
 

@@ -22,7 +22,7 @@ test("after a 401 and sign-in, the draft returns at the same step", async ({
     await signIn(page, artist.user.email);
 
     await expect(getTextbox(page, "Title")).toHaveValue("Unsent single");
-    await expect(getVisibleText(page, "We restored your unsent draft.")).toBeVisible();
+    await expect(getVisibleText(page, "We restored your unsaved changes.")).toBeVisible();
 });
 
 test("another account on the device sees no draft", async ({ openApp, server, artist }) => {

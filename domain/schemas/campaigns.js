@@ -5,7 +5,7 @@ import { STATUS_IDS } from "../statuses.js";
 import { countrySchema, createTextSchema, dateSchema, searchQuerySchema } from "./fields.js";
 
 export const MAX_TITLE_LENGTH = 80;
-export const MAX_NAME_LENGTH = 80;
+const MAX_NAME_LENGTH = 80;
 export const MAX_AUDIENCE_NOTES_LENGTH = 1_000;
 export const MAX_AD_TEXT_LENGTH = 500;
 export const MAX_COUNTRY_COUNT = 30;

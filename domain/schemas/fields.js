@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { COUNTRY_CODES } from "../countries.js";
+import { AD_PLATFORM_LABELS } from "../figures.js";
 import { formatCents, parseDollars } from "../money.js";
 import { formatNumber } from "../numbers.js";
 
@@ -49,6 +50,17 @@ export const countrySchema = z
 export const dateSchema = z.iso
     .date("Choose a valid date.")
     .refine((date) => date.startsWith("20"), "Choose a date between 2000 and 2099.");
+
+/** For `.check()` on an object: `period_end` is not before `period_start`. Either may be absent. */
+export const periodOrderCheck = z.refine(
+    ({ period_start, period_end }) => !(period_start > period_end),
+    {
+        path: ["period_end"],
+        message: "The last day can't be before the first.",
+    },
+);
+
+export const adPlatformSchema = z.enum(Object.keys(AD_PLATFORM_LABELS), "Choose an ad platform.");
 
 export const centsSchema = z
     .int("Enter an amount like 25.00.")

@@ -1,6 +1,12 @@
 import { z } from "zod";
-import { AD_PLATFORM_LABELS } from "../figures.js";
-import { centsSchema, dateSchema, dollarInputSchema, idSchema } from "./fields.js";
+import {
+    adPlatformSchema,
+    centsSchema,
+    dateSchema,
+    dollarInputSchema,
+    idSchema,
+    periodOrderCheck,
+} from "./fields.js";
 
 // No currency's unit is worth more, so a larger rate was entered the wrong way round.
 const MAX_RATE = 5;
@@ -30,17 +36,14 @@ const allowEmptyInput = (inputSchema) =>
 const createDetailsSchema = (fields) =>
     z
         .object({
-            platform: z.enum(Object.keys(AD_PLATFORM_LABELS), "Choose an ad platform.").nullish(),
+            platform: adPlatformSchema.nullish(),
             period_start: dateSchema.nullish(),
             period_end: dateSchema.nullish(),
             spend_cents: centsSchema.nullish(),
             rate: rateSchema.nullish(),
             ...fields,
         })
-        .refine(({ period_start, period_end }) => !(period_start > period_end), {
-            path: ["period_end"],
-            message: "The last day can't be before the first.",
-        })
+        .check(periodOrderCheck)
         .refine(
             ({ spend_cents, rate }) => !(spend_cents && rate),
             "Give the dollar amount or the rate, not both.",

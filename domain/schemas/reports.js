@@ -1,6 +1,13 @@
 import { z } from "zod";
-import { AD_PLATFORM_LABELS, findFigureId } from "../figures.js";
-import { centsSchema, createTextSchema, dateSchema, idSchema } from "./fields.js";
+import { findFigureId } from "../figures.js";
+import {
+    adPlatformSchema,
+    centsSchema,
+    createTextSchema,
+    dateSchema,
+    idSchema,
+    periodOrderCheck,
+} from "./fields.js";
 
 const MAX_REPORT_TITLE_LENGTH = 120;
 export const MAX_REPORT_NOTES_LENGTH = 5_000;
@@ -41,7 +48,7 @@ export const createReportSchema = (fields) =>
             }),
             period_start: dateSchema,
             period_end: dateSchema,
-            platform: z.enum(Object.keys(AD_PLATFORM_LABELS), "Choose an ad platform.").optional(),
+            platform: adPlatformSchema.optional(),
             spend_cents: centsSchema.nullish(),
             metrics: z
                 .array(metricSchema, "Send the figures as a list.")
@@ -49,10 +56,7 @@ export const createReportSchema = (fields) =>
             ...reportNotesSchema.shape,
             ...fields,
         })
-        .refine(({ period_start, period_end }) => period_start <= period_end, {
-            path: ["period_end"],
-            message: "The last day can't be before the first.",
-        });
+        .check(periodOrderCheck);
 
 export const correctionNoteSchema = createTextSchema({ maxLength: MAX_CORRECTION_NOTE_LENGTH });
 

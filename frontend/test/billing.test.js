@@ -3,8 +3,6 @@ import { SUCCEEDED_PAYMENT } from "./support/payments";
 import { ARTIST, CAMPAIGN, STAFF } from "./support/records";
 import { fillField, pressControl, renderApp } from "./support/renderApp";
 
-jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
-
 const { created_at } = SUCCEEDED_PAYMENT;
 
 const renderBilling = (payments) =>

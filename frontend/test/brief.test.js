@@ -6,7 +6,6 @@ import { Refusal, requests } from "./support/mockApi";
 import { ARTIST, CAMPAIGN } from "./support/records";
 import { fillField, pressControl, renderApp } from "./support/renderApp";
 
-jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
 jest.mock("expo-image-picker", () => ({
     ...jest.requireActual("expo-image-picker"),

@@ -5,7 +5,6 @@ import { CAMPAIGN, STAFF } from "./support/records";
 import { pressControl, renderApp } from "./support/renderApp";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 
 const PREVIEW = {
     platform: "meta",

@@ -4,8 +4,6 @@ import { requests } from "./support/mockApi";
 import { ARTIST, CAMPAIGN, STAFF } from "./support/records";
 import { fillField, pressControl, renderApp } from "./support/renderApp";
 
-jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
-
 const ACTIVE_CAMPAIGN = {
     ...CAMPAIGN,
     status: "active",

@@ -2,8 +2,8 @@ import { UNPAID_STATUSES } from "@cuebrief/domain/statuses";
 import { usePagedQuery } from "./useApiQuery";
 
 export const useRequests = (campaign) =>
-    usePagedQuery(`/campaigns/${campaign.id}/requests`, {
-        enabled: !UNPAID_STATUSES.includes(campaign.status),
+    usePagedQuery(`/campaigns/${campaign?.id}/requests`, {
+        enabled: Boolean(campaign) && !UNPAID_STATUSES.includes(campaign.status),
         isPolling: true,
     });
 

@@ -2,6 +2,7 @@ import { BLANK_FORM_VALUES, buildFormValues } from "@cuebrief/domain/briefForm";
 import { useMemo } from "react";
 import { useCampaignArtwork } from "./artwork";
 import { useCampaign } from "./campaigns";
+import { useReplacementLink } from "./requests";
 
 /**
  * Loads the `baseline` values that the form starts from: blank without a `campaignId`, else that
@@ -14,10 +15,12 @@ export const useBriefSource = (campaignId, mode) => {
     const campaign = campaignQuery.data;
     const artwork = artworkQuery.data;
 
-    const baseline = useMemo(
-        () => (campaign && artwork ? buildFormValues(campaign, artwork, mode) : BLANK_FORM_VALUES),
-        [campaign, artwork, mode],
-    );
+    const replacementLink = useReplacementLink(campaign);
+    const baseline = useMemo(() => {
+        if (!campaign || !artwork) return BLANK_FORM_VALUES;
+        const content_url = replacementLink ?? campaign.content_url;
+        return buildFormValues({ ...campaign, content_url }, artwork, mode);
+    }, [campaign, artwork, replacementLink, mode]);
 
     return { campaign, baseline, queries: enabled ? [campaignQuery, artworkQuery] : [] };
 };

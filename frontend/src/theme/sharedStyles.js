@@ -20,6 +20,7 @@ export const sharedStyles = StyleSheet.create({
         padding: spacing.md,
         gap: spacing.md,
     },
+    wideContentColumn: { maxWidth: sizes.wideContentWidth },
     inputOutline: {
         minHeight: spacing.xxl,
         flexDirection: "row",

@@ -7,6 +7,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("@react-native-community/netinfo", () =>
     require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 jest.mock("@stripe/stripe-react-native", () => require("@stripe/stripe-react-native/jest/mock"));
 jest.mock(
     "react-native-safe-area-context",

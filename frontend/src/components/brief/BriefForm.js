@@ -3,13 +3,13 @@ import { useArtworkUploader } from "../../hooks/useArtworkUploader";
 import { useBriefForm } from "../../hooks/useBriefForm";
 import { BRIEF_STEPS, useBriefSteps } from "../../hooks/useBriefSteps";
 import Notice from "../feedback/Notice";
+import RestoredDraftNotice from "../forms/RestoredDraftNotice";
 import ScrollScreen from "../layout/ScrollScreen";
 import BriefFooter from "./BriefFooter";
 import DetailsStep from "./DetailsStep";
 import LinkStep from "./LinkStep";
 import PackageChangeNotice from "./PackageChangeNotice";
 import PlanStep from "./PlanStep";
-import RestoredDraftNotice from "./RestoredDraftNotice";
 import StepProgress from "./StepProgress";
 
 const STEP_COMPONENTS = [LinkStep, PlanStep, DetailsStep];

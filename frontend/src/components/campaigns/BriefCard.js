@@ -1,14 +1,23 @@
 import { getCountryName } from "@cuebrief/domain/countries";
 import { formatDate } from "@cuebrief/domain/dates";
 import { GOAL_LABELS } from "@cuebrief/domain/destinations";
+import { ERASED_LINK } from "@cuebrief/domain/links";
 import { formatCount } from "@cuebrief/domain/numbers";
+import { useReplacementLink } from "../../hooks/requests";
 import DetailRow from "../layout/DetailRow";
 import SectionCard from "../layout/SectionCard";
 import LinkRow from "./LinkRow";
 
+const ContentLink = ({ campaign }) => {
+    const label = useReplacementLink(campaign) ? "Original link, no longer used" : "Content link";
+    return (
+        campaign.content_url !== ERASED_LINK && <LinkRow label={label} url={campaign.content_url} />
+    );
+};
+
 const BriefCard = ({ campaign }) => (
     <SectionCard title="Brief">
-        <LinkRow label="Content link" url={campaign.content_url} />
+        <ContentLink campaign={campaign} />
         <DetailRow label="Goal" value={GOAL_LABELS[campaign.goal]} />
         <DetailRow label="Package" value={campaign.package_name} />
         <DetailRow label="Duration" value={formatCount(campaign.duration_days, "day")} />

@@ -1,8 +1,8 @@
-import * as WebBrowser from "expo-web-browser";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { sharedStyles } from "../../theme/sharedStyles";
 import { colors, radii, spacing } from "../../theme/tokens";
+import { openLink } from "../../utils/openLink";
 import Caption from "../common/Caption";
 import Icon from "../common/Icon";
 
@@ -12,7 +12,7 @@ const LinkRow = ({ label, url }) => (
         role="button"
         aria-label={`Open ${label.toLowerCase()} ${url}`}
         borderless
-        onPress={() => WebBrowser.openBrowserAsync(url, { windowFeatures: { noopener: true } })}
+        onPress={() => openLink(url)}
         style={styles.link}
     >
         <View style={sharedStyles.row}>

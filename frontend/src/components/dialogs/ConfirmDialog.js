@@ -1,8 +1,7 @@
-import { Text } from "react-native-paper";
 import SubmitDialog from "./SubmitDialog";
 
 /** Asks before running `mutation`, and closes once it succeeds. */
-const ConfirmDialog = ({ message, mutation, onClose, ...dialogProps }) => {
+const ConfirmDialog = ({ mutation, onClose, ...dialogProps }) => {
     const closeDialog = () => {
         mutation.reset();
         onClose();
@@ -15,9 +14,7 @@ const ConfirmDialog = ({ message, mutation, onClose, ...dialogProps }) => {
             onSubmit={() => mutation.mutate(undefined, { onSuccess: closeDialog })}
             onClose={closeDialog}
             {...dialogProps}
-        >
-            <Text variant="bodyMedium">{message}</Text>
-        </SubmitDialog>
+        />
     );
 };
 

@@ -1,21 +1,9 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
-import { Dialog, Text } from "react-native-paper";
+import { KeyboardAvoidingView, Modal, View } from "react-native";
 import { sharedStyles } from "../../theme/sharedStyles";
-import { radii, sizes, spacing } from "../../theme/tokens";
-import ButtonRow from "../layout/ButtonRow";
+import DialogFrame from "./DialogFrame";
 
-/**
- * Paper's Dialog inside a Modal, which adds a focus trap, Escape and Android's back button.
- * Mount it to open it. `isScrollable={false}` is for content that has its own list.
- */
-const ModalDialog = ({
-    title,
-    actions,
-    isDismissable = true,
-    isScrollable = true,
-    onClose,
-    children,
-}) => (
+/** A DialogFrame with a focus trap, Escape and Android's back button. Mount it to open it. */
+const ModalDialog = ({ title, isDismissable = true, onClose, ...frameProps }) => (
     <Modal
         transparent
         statusBarTranslucent
@@ -25,47 +13,15 @@ const ModalDialog = ({
     >
         <KeyboardAvoidingView behavior="padding" style={sharedStyles.fill}>
             <View style={sharedStyles.fill}>
-                <Dialog
-                    visible
-                    dismissable={isDismissable}
-                    onDismiss={onClose}
-                    style={styles.dialog}
-                >
-                    <Text role="heading" aria-level={2} variant="titleLarge" style={styles.title}>
-                        {title}
-                    </Text>
-                    {isScrollable ? (
-                        <ScrollView
-                            keyboardShouldPersistTaps="handled"
-                            contentContainerStyle={styles.content}
-                        >
-                            {children}
-                        </ScrollView>
-                    ) : (
-                        <View style={[styles.content, sharedStyles.shrink]}>{children}</View>
-                    )}
-                    <View style={styles.actions}>
-                        <ButtonRow>{actions}</ButtonRow>
-                    </View>
-                </Dialog>
+                <DialogFrame
+                    title={title}
+                    isDismissable={isDismissable}
+                    onClose={onClose}
+                    {...frameProps}
+                />
             </View>
         </KeyboardAvoidingView>
     </Modal>
 );
 
 export default ModalDialog;
-
-const styles = StyleSheet.create({
-    dialog: {
-        width: "92%",
-        maxWidth: sizes.dialogWidth,
-        maxHeight: "92%",
-        alignSelf: "center",
-        marginHorizontal: 0,
-        marginVertical: 0,
-        borderRadius: radii.lg,
-    },
-    title: { paddingHorizontal: spacing.lg },
-    content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-    actions: { padding: spacing.lg, paddingTop: spacing.sm },
-});

@@ -1,15 +1,18 @@
+import { Text } from "react-native-paper";
 import ActionButton from "../common/ActionButton";
 import ErrorNotice from "../feedback/ErrorNotice";
 import OfflineHint from "../feedback/OfflineHint";
 import ModalDialog from "./ModalDialog";
 
-/** The dialog under FormDialog and ConfirmDialog: content, the request's error, and two buttons. */
+/** A question with two buttons. FormDialog and ConfirmDialog connect it to a request. */
 const SubmitDialog = ({
     title,
     submitLabel,
     cancelLabel = "Cancel",
     isDestructive,
     isDismissable = true,
+    needsConnection = true,
+    message,
     isBusy,
     error,
     onSubmit,
@@ -31,16 +34,17 @@ const SubmitDialog = ({
             <ActionButton
                 key="submit"
                 label={submitLabel}
-                needsConnection
+                needsConnection={needsConnection}
                 isDestructive={isDestructive}
                 isBusy={isBusy}
                 onPress={onSubmit}
             />,
         ]}
     >
+        {message && <Text variant="bodyMedium">{message}</Text>}
         {children}
         <ErrorNotice error={error} />
-        <OfflineHint action="continue" />
+        {needsConnection && <OfflineHint action="continue" />}
     </ModalDialog>
 );
 

@@ -1,36 +1,25 @@
-import { Text } from "react-native-paper";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import ActionButton from "../common/ActionButton";
-import ModalDialog from "../dialogs/ModalDialog";
+import SubmitDialog from "../dialogs/SubmitDialog";
 import Notice from "../feedback/Notice";
 
 const RestoredDraftNotice = ({ onStartOver }) => {
     const dialog = useDisclosure();
 
     return (
-        <Notice icon="history" message="We restored your unsent draft.">
+        <Notice icon="history" message="We restored your unsaved changes.">
             <ActionButton mode="outlined" label="Start over" onPress={dialog.open} />
             {dialog.isOpen && (
-                <ModalDialog
-                    title="Discard this draft?"
+                <SubmitDialog
+                    title="Discard your unsaved changes?"
+                    message="What you entered and didn't save will be lost."
+                    submitLabel="Discard"
+                    cancelLabel="Keep them"
+                    isDestructive
+                    needsConnection={false}
+                    onSubmit={onStartOver}
                     onClose={dialog.close}
-                    actions={[
-                        <ActionButton
-                            key="keep"
-                            mode="outlined"
-                            label="Keep it"
-                            onPress={dialog.close}
-                        />,
-                        <ActionButton
-                            key="discard"
-                            isDestructive
-                            label="Discard"
-                            onPress={onStartOver}
-                        />,
-                    ]}
-                >
-                    <Text variant="bodyMedium">What you entered and didn't save will be lost.</Text>
-                </ModalDialog>
+                />
             )}
         </Notice>
     );

@@ -1,8 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
-import { Text } from "react-native-paper";
-import ActionButton from "../common/ActionButton";
-import ModalDialog from "../dialogs/ModalDialog";
+import SubmitDialog from "../dialogs/SubmitDialog";
 
 /** While `isEnabled`, asks before the screen is closed. */
 const DiscardGuard = ({ isEnabled }) => {
@@ -13,28 +11,16 @@ const DiscardGuard = ({ isEnabled }) => {
 
     const closeDialog = () => setPendingAction(null);
     return (
-        <ModalDialog
+        <SubmitDialog
             title="Discard this import?"
+            message="No drafts have been made yet, and your choices for this file won't be kept."
+            submitLabel="Discard"
+            cancelLabel="Keep going"
+            isDestructive
+            needsConnection={false}
+            onSubmit={() => navigation.dispatch(pendingAction)}
             onClose={closeDialog}
-            actions={[
-                <ActionButton
-                    key="keep"
-                    mode="outlined"
-                    label="Keep going"
-                    onPress={closeDialog}
-                />,
-                <ActionButton
-                    key="discard"
-                    label="Discard"
-                    isDestructive
-                    onPress={() => navigation.dispatch(pendingAction)}
-                />,
-            ]}
-        >
-            <Text variant="bodyMedium">
-                No drafts have been made yet, and your choices for this file won't be kept.
-            </Text>
-        </ModalDialog>
+        />
     );
 };
 

@@ -1,15 +1,10 @@
-import { AD_PLATFORM_LABELS } from "@cuebrief/domain/figures";
+import { AD_PLATFORM_OPTIONS } from "@cuebrief/domain/figures";
 import Caption from "../common/Caption";
 import ChoiceField from "../forms/ChoiceField";
 import DateField from "../forms/DateField";
 import SectionCard from "../layout/SectionCard";
 import FieldRow from "../reports/FieldRow";
 import ConversionCard from "./ConversionCard";
-
-const PLATFORM_OPTIONS = Object.entries(AD_PLATFORM_LABELS).map(([value, label]) => ({
-    value,
-    label,
-}));
 
 /** Asks for whatever the file does not say. */
 const MissingDetails = ({ preview, form }) => (
@@ -21,7 +16,7 @@ const MissingDetails = ({ preview, form }) => (
                     name="platform"
                     label="Ad platform"
                     hint="Its column names fit more than one platform."
-                    options={PLATFORM_OPTIONS}
+                    options={AD_PLATFORM_OPTIONS}
                 />
             </SectionCard>
         )}

@@ -22,6 +22,7 @@ const PagedList = ({ query, header, emptyState, contentStyle, ...listProps }) =>
             ListEmptyComponent={<QueryState query={query}>{() => emptyState}</QueryState>}
             ListFooterComponent={query.isFetchingNextPage && <Spinner size="small" />}
             onEndReached={loadNextPage}
+            onEndReachedThreshold={1}
             keyboardShouldPersistTaps="handled"
             refreshControl={<RefreshControl {...refreshProps} />}
             contentContainerStyle={[sharedStyles.contentColumn, styles.content, contentStyle]}

@@ -15,7 +15,7 @@ const TAB_SCREEN_EDGES = ["top", "left", "right"];
  * The frame of every screen: header, connection banner, content, and a `footer` that stays above
  * the keyboard. `query` is the screen's main query, if it has one.
  */
-const Screen = ({ title, subtitle, actions, query, footer, children }) => {
+const Screen = ({ title, subtitle, actions, query, footer, isWide, children }) => {
     const isTabScreen = useNavigation().getState().type === "tab";
     const goBack = useGoBack();
     useDocumentTitle(title);
@@ -37,7 +37,13 @@ const Screen = ({ title, subtitle, actions, query, footer, children }) => {
                 <View style={styles.body}>{children}</View>
                 {footer && (
                     <View style={styles.footer}>
-                        <View style={[sharedStyles.contentColumn, styles.footerContent]}>
+                        <View
+                            style={[
+                                sharedStyles.contentColumn,
+                                styles.footerContent,
+                                isWide && sharedStyles.wideContentColumn,
+                            ]}
+                        >
                             {footer}
                         </View>
                     </View>

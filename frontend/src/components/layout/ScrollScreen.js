@@ -1,7 +1,6 @@
 import { RefreshControl, ScrollView, StyleSheet } from "react-native";
 import { useRefresh } from "../../hooks/useRefresh";
 import { sharedStyles } from "../../theme/sharedStyles";
-import { sizes } from "../../theme/tokens";
 import Screen from "./Screen";
 
 /** A Screen whose content scrolls in one centred column. `isWide` makes room for Columns. */
@@ -9,7 +8,7 @@ const ScrollScreen = ({ isWide = false, scrollRef, children, ...screenProps }) =
     const refreshProps = useRefresh();
 
     return (
-        <Screen {...screenProps}>
+        <Screen isWide={isWide} {...screenProps}>
             <ScrollView
                 ref={scrollRef}
                 // Lets a keyboard scroll a screen that has no controls.
@@ -19,7 +18,7 @@ const ScrollScreen = ({ isWide = false, scrollRef, children, ...screenProps }) =
                 contentContainerStyle={[
                     sharedStyles.contentColumn,
                     styles.content,
-                    isWide && styles.wide,
+                    isWide && sharedStyles.wideContentColumn,
                 ]}
             >
                 {children}
@@ -32,5 +31,4 @@ export default ScrollScreen;
 
 const styles = StyleSheet.create({
     content: { flexGrow: 1 },
-    wide: { maxWidth: sizes.wideContentWidth },
 });

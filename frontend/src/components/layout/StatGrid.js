@@ -26,5 +26,5 @@ export default StatGrid;
 
 const styles = StyleSheet.create({
     grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-    tile: { flexGrow: 1, flexBasis: 156, gap: spacing.xs },
+    tile: { flexGrow: 1, flexBasis: 136, gap: spacing.xs },
 });

@@ -1,8 +1,8 @@
 import { splitByLinks } from "@cuebrief/domain/messageText";
-import * as WebBrowser from "expo-web-browser";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { colors, radii, spacing, tones } from "../../theme/tokens";
+import { openLink } from "../../utils/openLink";
 
 const APPEARANCES = {
     incoming: { background: colors.surface, text: colors.text },
@@ -11,11 +11,7 @@ const APPEARANCES = {
 };
 
 const InlineLink = ({ text, url, color }) => (
-    <Text
-        role="link"
-        onPress={() => WebBrowser.openBrowserAsync(url, { windowFeatures: { noopener: true } })}
-        style={[styles.link, { color }]}
-    >
+    <Text role="link" onPress={() => openLink(url)} style={[styles.link, { color }]}>
         {text}
     </Text>
 );

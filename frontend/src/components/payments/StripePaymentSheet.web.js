@@ -4,10 +4,11 @@ import { Elements, PaymentElement, useElements, useStripe } from "@stripe/react-
 import { loadStripe } from "@stripe/stripe-js/pure";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { colors, radii } from "../../theme/tokens";
 import ActionButton from "../common/ActionButton";
 import Caption from "../common/Caption";
-import ModalDialog from "../dialogs/ModalDialog";
+import DialogFrame from "../dialogs/DialogFrame";
 import ErrorNotice from "../feedback/ErrorNotice";
 import OfflineHint from "../feedback/OfflineHint";
 import Spinner from "../feedback/Spinner";
@@ -44,7 +45,7 @@ const CardDialog = ({ amountCents, merchantName, onClose }) => {
     });
 
     return (
-        <ModalDialog
+        <DialogFrame
             title="Pay by card"
             isDismissable={false}
             actions={[
@@ -75,7 +76,7 @@ const CardDialog = ({ amountCents, merchantName, onClose }) => {
                 Your card details go straight to Stripe. {merchantName} never sees them.
             </Caption>
             <OfflineHint action="pay" />
-        </ModalDialog>
+        </DialogFrame>
     );
 };
 
@@ -98,11 +99,14 @@ const StripePaymentSheet = ({ attempt, merchantName, onClose }) => {
             stripe={stripe}
             options={{ clientSecret: client_secret, locale: "en", appearance: APPEARANCE }}
         >
-            <CardDialog
-                amountCents={payment.amount_cents}
-                merchantName={merchantName}
-                onClose={onClose}
-            />
+            {/* Not a ModalDialog: its focus trap would take focus from Stripe's 3-D Secure frame. */}
+            <View role="dialog" aria-label="Pay by card" style={StyleSheet.absoluteFill}>
+                <CardDialog
+                    amountCents={payment.amount_cents}
+                    merchantName={merchantName}
+                    onClose={onClose}
+                />
+            </View>
         </Elements>
     );
 };

@@ -1,4 +1,4 @@
-import { AD_PLATFORM_LABELS } from "@cuebrief/domain/figures";
+import { AD_PLATFORM_OPTIONS } from "@cuebrief/domain/figures";
 import {
     MAX_CORRECTION_NOTE_LENGTH,
     MAX_REPORT_NOTES_LENGTH,
@@ -11,11 +11,6 @@ import TextField from "../forms/TextField";
 import SectionCard from "../layout/SectionCard";
 import FieldRow from "./FieldRow";
 import MetricFields from "./MetricFields";
-
-const PLATFORM_OPTIONS = Object.entries(AD_PLATFORM_LABELS).map(([value, label]) => ({
-    value,
-    label,
-}));
 
 /** The inputs of a report `form`. `report` is the one being revised, if any. */
 const ReportFields = ({ form, report }) => (
@@ -30,7 +25,7 @@ const ReportFields = ({ form, report }) => (
                 form={form}
                 name="platform"
                 label="Ad platform"
-                options={PLATFORM_OPTIONS}
+                options={AD_PLATFORM_OPTIONS}
                 hint="Platforms add up. On one platform, a report that covers others replaces them in totals."
             />
         </SectionCard>

@@ -1,5 +1,5 @@
 import { formatPeriod } from "@cuebrief/domain/dates";
-import { UNPAID_STATUSES } from "@cuebrief/domain/spend";
+import { UNPAID_STATUSES } from "@cuebrief/domain/statuses";
 import { useNavigation } from "@react-navigation/native";
 import { useSession } from "../../context/SessionContext";
 import { useCampaignReports } from "../../hooks/reports";

@@ -48,8 +48,6 @@ const Queue = ({ navigation, route }) => {
                 >
                     <PagedList
                         query={queue}
-                        // Moving by keyboard never scrolls to the list's last pixel.
-                        onEndReachedThreshold={1}
                         header={
                             <>
                                 <SearchField
