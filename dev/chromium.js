@@ -1,3 +1,4 @@
+import { chromium } from "@playwright/test";
 import which from "which";
 import { readEnvironment } from "../backend/config/settings.js";
 import { StartupError } from "../backend/errors.js";
@@ -11,7 +12,7 @@ export const getLaunchOptions = () => {
     return executablePath ? { executablePath } : { channel: "chrome" };
 };
 
-export const launchChromium = (chromium) =>
+export const launchChromium = () =>
     chromium.launch(getLaunchOptions()).catch((error) => {
         throw new StartupError(
             `Cannot start Chromium: ${error.message.split("\n")[0]}\n` +

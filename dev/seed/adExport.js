@@ -1,4 +1,5 @@
 import { addCalendarDays, formatIsoDate } from "@cuebrief/domain/dates";
+import { DEFAULT_AD_PLATFORMS } from "@cuebrief/domain/figures";
 import { stringify } from "csv-stringify/sync";
 
 const HEADERS = {
@@ -32,14 +33,16 @@ export const buildAdExport = (campaign, firstDay, lastDay) => {
     const { reference, title, countries, ad_budget_cents, duration_days } = campaign;
     const dailyDollars = ad_budget_cents / 100 / duration_days;
     const totalWeight = (countries.length * (countries.length + 1)) / 2;
-    const rows = [HEADERS[campaign.destination === "youtube" ? "google" : "meta"]];
+    const platform = DEFAULT_AD_PLATFORMS[campaign.destination];
+    const baseImpressionsPerDollar = platform === "google" ? 120 : 78;
+    const rows = [HEADERS[platform]];
 
     for (let day = firstDay; day <= lastDay; day++) {
         const date = addCalendarDays(formatIsoDate(campaign.started_at), day - 1);
         for (const [index, country] of countries.entries()) {
             const countryShare = (countries.length - index) / totalWeight;
             const dollars = dailyDollars * DAILY_PACING[(day - 1) % 7] * countryShare;
-            const impressions = dollars * (120 + 3 * day + 14 * index);
+            const impressions = dollars * (baseImpressionsPerDollar + 3 * day + 14 * index);
             const counts = [1, 0.019, 0.31].map((rate) => Math.round(impressions * rate));
             rows.push([
                 `${reference} ${title}`,

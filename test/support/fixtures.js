@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from "@playwright/test";
 import { createServerFixtures } from "../../backend/test/support/serverFixtures.js";
 import { DEV_WEB_DIRECTORY } from "../../dev/expo.js";
+import { buildSignedInState } from "./storage.js";
 
 export const LAPTOP_VIEWPORT = { width: 1_280, height: 800 };
 
@@ -15,13 +16,6 @@ const EXPECTED_LOG_PREFIXES = [
 const isConsoleProblem = (message) =>
     ["error", "warning"].includes(message.type()) &&
     !EXPECTED_LOG_PREFIXES.some((prefix) => message.text().startsWith(prefix));
-
-const buildSignedInState = (origin, { token, user }) => ({
-    cookies: [],
-    origins: [
-        { origin, localStorage: [{ name: "session", value: JSON.stringify({ token, user }) }] },
-    ],
-});
 
 export const test = baseTest.extend({
     ...createServerFixtures({ webDirectory: DEV_WEB_DIRECTORY }),

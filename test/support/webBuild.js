@@ -1,10 +1,9 @@
-import { chromium } from "@playwright/test";
 import { launchChromium } from "../../dev/chromium.js";
 import { exportDevWebApp } from "../../dev/expo.js";
 
 export default async function buildWebApp() {
     // Fails before the slow build if there is no browser.
-    const browser = await launchChromium(chromium);
+    const browser = await launchChromium();
     await browser.close();
     await exportDevWebApp();
 }
