@@ -83,7 +83,7 @@ test("a file in pounds with no period asks for both", async ({
     await expectAccessible(page);
     await getButton(page, "Create 1 draft").click();
 
-    await expect(page).toHaveURL("/staff/reports");
+    await expect(getVisibleText(page, "Created 1 draft.")).toBeVisible();
     expect(await listStoredReports(server)).toMatchObject([
         { spend_cents: 5_000, period_end: "2026-03-07" },
     ]);

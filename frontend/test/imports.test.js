@@ -20,9 +20,13 @@ const PREVIEW = {
     blockers: {},
 };
 
-const chooseFile = async (responses, size = 900) => {
+const mockPickedFile = (size = 900) => {
     const asset = { uri: "file:///cache/export.csv", name: "export.csv", size };
     getDocumentAsync.mockResolvedValue({ canceled: false, assets: [asset] });
+};
+
+const chooseFile = async (responses, size) => {
+    mockPickedFile(size);
     await renderApp({ user: STAFF, path: "staff/import", responses });
     await pressControl("Choose file");
 };
@@ -54,4 +58,24 @@ test("an oversized file is refused without an upload", async () => {
     await chooseFile({}, 30_000_000);
 
     expect(await screen.findByText(/larger than the limit of 20 MB/)).toBeVisible();
+});
+
+test("an import for one campaign returns to that campaign", async () => {
+    const campaign = { ...CAMPAIGN, status: "in_review" };
+    mockPickedFile();
+    await renderApp({
+        user: STAFF,
+        path: "staff/campaigns/campaign-1",
+        responses: {
+            "GET /staff/campaigns/campaign-1": campaign,
+            "POST /staff/imports/preview": PREVIEW,
+            "POST /staff/imports": { created_count: 1, updated_count: 0 },
+        },
+    });
+    await pressControl("Import");
+    await pressControl("Choose file");
+
+    await pressControl("Create 1 draft");
+
+    expect(await screen.findByRole("button", { name: "Go live" })).toBeVisible();
 });

@@ -2,8 +2,8 @@ import { AD_PLATFORM_OPTIONS } from "@cuebrief/domain/figures";
 import Caption from "../common/Caption";
 import ChoiceField from "../forms/ChoiceField";
 import DateField from "../forms/DateField";
+import FieldRow from "../forms/FieldRow";
 import SectionCard from "../layout/SectionCard";
-import FieldRow from "../reports/FieldRow";
 import ConversionCard from "./ConversionCard";
 
 /** Asks for whatever the file does not say. */

@@ -45,12 +45,12 @@ const PlannedDraftRow = ({ draft, ...rowProps }) => {
                                 {campaign.title}
                             </Text>
                             <Text variant="bodyMedium">{formatDraftSpend(draft, currency)}</Text>
+                            <Icon name={isExpanded ? "chevron-up" : "chevron-down"} />
                         </View>
                         <Caption>
                             {campaign.reference} · {ACTION_LABELS[action]}
                         </Caption>
                     </View>
-                    <Icon name={isExpanded ? "chevron-up" : "chevron-down"} />
                 </View>
             </TouchableRipple>
             {warnings.map((warning) => (

@@ -1,4 +1,3 @@
-import { Text } from "react-native-paper";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import ActionButton from "../common/ActionButton";
 import SubmitDialog from "../dialogs/SubmitDialog";
@@ -23,15 +22,11 @@ const CorrectionButton = ({ form }) => {
             {dialog.isOpen && (
                 <SubmitDialog
                     title="Publish this correction?"
+                    message="The artist sees the changes right away, and the report stays marked as corrected."
                     submitLabel="Publish"
                     onSubmit={submitCorrection}
                     onClose={dialog.close}
-                >
-                    <Text variant="bodyMedium">
-                        The artist sees the changes right away, and the report stays marked as
-                        corrected.
-                    </Text>
-                </SubmitDialog>
+                />
             )}
         </>
     );

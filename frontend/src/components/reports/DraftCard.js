@@ -15,18 +15,26 @@ import Selectable from "../common/Selectable";
 import Notice from "../feedback/Notice";
 import DeleteDraftButton from "./DeleteDraftButton";
 
+// An imported report's title repeats its platform and period.
+const describeDraft = ({ source, title, platform, period_start, period_end }) =>
+    [
+        source !== "imported" && title,
+        AD_PLATFORM_LABELS[platform],
+        formatPeriod(period_start, period_end),
+    ]
+        .filter(Boolean)
+        .join(" · ");
+
 const DraftSummary = ({ report }) => (
     <View style={styles.summary}>
-        <Text variant="titleMedium" numberOfLines={2}>
-            {report.campaign.title}
-        </Text>
+        <View style={sharedStyles.row}>
+            <Text variant="labelLarge" numberOfLines={1} style={sharedStyles.shrink}>
+                {report.campaign.title}
+            </Text>
+            <Caption style={styles.reference}>{report.campaign.reference}</Caption>
+        </View>
         <Text variant="bodyMedium">{summarizeMeasures(report)}</Text>
-        <Caption>
-            {report.title} · {formatPeriod(report.period_start, report.period_end)}
-        </Caption>
-        <Caption>
-            {report.campaign.reference} · {AD_PLATFORM_LABELS[report.platform]}
-        </Caption>
+        <Caption>{describeDraft(report)}</Caption>
         {Boolean(report.notes) && <Caption numberOfLines={2}>Notes: {report.notes}</Caption>}
     </View>
 );
@@ -91,10 +99,11 @@ const DraftCard = ({ report, isSelected, onToggle, onEditNotes }) => {
 export default memo(DraftCard);
 
 const styles = StyleSheet.create({
-    card: { padding: spacing.sm },
+    card: { padding: spacing.xs, borderRadius: radii.md },
     selected: { borderColor: colors.primary },
     checkbox: { padding: spacing.sm, borderRadius: radii.md },
-    checkboxContent: { flexDirection: "row", gap: spacing.md },
-    summary: { flex: 1, gap: spacing.xs },
+    checkboxContent: { flexDirection: "row", gap: spacing.sm },
+    summary: { flex: 1, gap: 2 },
+    reference: { flexShrink: 0 },
     actions: { justifyContent: "flex-end" },
 });

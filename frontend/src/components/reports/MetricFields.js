@@ -8,8 +8,8 @@ import { colors, radii, spacing } from "../../theme/tokens";
 import ActionButton from "../common/ActionButton";
 import Caption from "../common/Caption";
 import IconAction from "../common/IconAction";
+import FieldRow from "../forms/FieldRow";
 import TextField from "../forms/TextField";
-import FieldRow from "./FieldRow";
 
 const KnownFigureField = ({ form, name, label, onRemove }) => (
     <TextField
@@ -17,7 +17,9 @@ const KnownFigureField = ({ form, name, label, onRemove }) => (
         name={`${name}.value`}
         label={label}
         inputMode="numeric"
-        trailing={<IconAction icon="close" label={`Remove ${label}`} onPress={onRemove} />}
+        trailing={
+            <IconAction icon="trash-can-outline" label={`Remove ${label}`} onPress={onRemove} />
+        }
     />
 );
 
@@ -27,7 +29,9 @@ const CustomFigureFields = ({ form, name, onRemove }) => (
             form={form}
             name={`${name}.label`}
             label="Figure name"
-            trailing={<IconAction icon="close" label="Remove figure" onPress={onRemove} />}
+            trailing={
+                <IconAction icon="trash-can-outline" label="Remove figure" onPress={onRemove} />
+            }
         />
         <FieldRow minFieldWidth={100}>
             <TextField form={form} name={`${name}.value`} label="Value" inputMode="decimal" />

@@ -15,7 +15,7 @@ const PublishDialog = ({ reportIds, onClose }) => {
     return (
         <ConfirmDialog
             title={`Publish ${countText}?`}
-            message="The artist sees a published report right away. You can correct it later, but you can't withdraw it."
+            message="Artists see their reports right away and are told by email. You can correct a report later, but you can't withdraw it."
             submitLabel="Publish"
             mutation={publication}
             onClose={onClose}

@@ -7,16 +7,27 @@ import Notice from "../feedback/Notice";
 import ChoiceField from "../forms/ChoiceField";
 import DateField from "../forms/DateField";
 import DollarField from "../forms/DollarField";
+import FieldRow from "../forms/FieldRow";
 import TextField from "../forms/TextField";
 import SectionCard from "../layout/SectionCard";
-import FieldRow from "./FieldRow";
 import MetricFields from "./MetricFields";
 
 /** The inputs of a report `form`. `report` is the one being revised, if any. */
 const ReportFields = ({ form, report }) => (
     <>
+        {report?.status === "published" && (
+            <SectionCard>
+                <TextField
+                    form={form}
+                    name="correction_note"
+                    label="What changed (optional)"
+                    hint="The artist is told of the correction, with this reason."
+                    characterLimit={MAX_CORRECTION_NOTE_LENGTH}
+                />
+            </SectionCard>
+        )}
         <SectionCard title="Details">
-            <TextField form={form} name="title" label="Title" placeholder="First week" />
+            <TextField form={form} name="title" label="Title" placeholder="For example, Week 1" />
             <FieldRow minFieldWidth={150}>
                 <DateField form={form} name="period_start" label="First day" />
                 <DateField form={form} name="period_end" label="Last day" />
@@ -49,15 +60,6 @@ const ReportFields = ({ form, report }) => (
                 multiline
                 characterLimit={MAX_REPORT_NOTES_LENGTH}
             />
-            {report?.status === "published" && (
-                <TextField
-                    form={form}
-                    name="correction_note"
-                    label="What changed (optional)"
-                    hint="The artist is told of the correction, with this reason."
-                    characterLimit={MAX_CORRECTION_NOTE_LENGTH}
-                />
-            )}
         </SectionCard>
     </>
 );

@@ -1,7 +1,7 @@
 import { formatCount } from "@cuebrief/domain/numbers";
 import { MAX_PUBLISH_COUNT } from "@cuebrief/domain/schemas/reports";
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import ActionButton from "../../components/common/ActionButton";
 import Caption from "../../components/common/Caption";
 import EmptyState from "../../components/feedback/EmptyState";
@@ -12,8 +12,22 @@ import DraftCard from "../../components/reports/DraftCard";
 import DraftNotesDialog from "../../components/reports/DraftNotesDialog";
 import PublishButton from "../../components/reports/PublishButton";
 import { useReportDrafts } from "../../hooks/reports";
+import { useIsWide } from "../../hooks/useIsWide";
 import { useReportSelection } from "../../hooks/useReportSelection";
 import { sharedStyles } from "../../theme/sharedStyles";
+import { colors, spacing } from "../../theme/tokens";
+
+const describeDrafts = ({ data: reports, hasNextPage }) => {
+    const blockedCount = reports.filter((report) => report.publish_error).length;
+    return [
+        "Only the team sees these drafts.",
+        (hasNextPage || reports.length > MAX_PUBLISH_COUNT) &&
+            `Publish up to ${MAX_PUBLISH_COUNT} at a time.`,
+        blockedCount > 0 && `Select all skips ${blockedCount} that can't be published.`,
+    ]
+        .filter(Boolean)
+        .join(" ");
+};
 
 const SelectionBar = ({ selection: { selectedIds, isAllSelected, toggleAll } }) => (
     <View style={sharedStyles.row}>
@@ -40,7 +54,11 @@ const ReportDrafts = ({ navigation }) => {
     const drafts = useReportDrafts();
     const selection = useReportSelection(drafts);
     const [notesReport, setNotesReport] = useState(null);
+    const isWide = useIsWide();
     const hasDrafts = drafts.data?.length > 0;
+    const selectionBar = hasDrafts && <SelectionBar selection={selection} />;
+
+    const openImport = () => navigation.navigate("ReportImport");
 
     const renderDraft = ({ item }) => (
         <DraftCard
@@ -55,7 +73,7 @@ const ReportDrafts = ({ navigation }) => {
         <Screen
             title="Reports"
             query={drafts}
-            footer={hasDrafts && <SelectionBar selection={selection} />}
+            footer={!isWide && selectionBar}
             actions={
                 <ActionButton
                     mode="text"
@@ -63,27 +81,36 @@ const ReportDrafts = ({ navigation }) => {
                     icon="tray-arrow-up"
                     label="Import"
                     needsConnection
-                    onPress={() => navigation.navigate("ReportImport")}
+                    onPress={openImport}
                 />
             }
         >
+            {/* Before the list, so that the Tab key reaches it without passing every draft. */}
+            {isWide && selectionBar && (
+                <View style={styles.toolbar}>
+                    <View style={[sharedStyles.contentColumn, styles.toolbarContent]}>
+                        {selectionBar}
+                    </View>
+                </View>
+            )}
             <PagedList
                 query={drafts}
                 renderItem={renderDraft}
                 header={
-                    hasDrafts && (
-                        <Caption variant="bodyMedium">
-                            Publish up to {MAX_PUBLISH_COUNT} drafts at a time. Until then, only the
-                            team can see them.
-                        </Caption>
-                    )
+                    hasDrafts && <Caption variant="bodyMedium">{describeDrafts(drafts)}</Caption>
                 }
                 emptyState={
                     <EmptyState
                         icon="chart-box-outline"
                         title="No drafts to publish"
                         message="Import an ad platform's export, or open a campaign in the queue to type a report."
-                    />
+                    >
+                        <ActionButton
+                            label="Import an export"
+                            needsConnection
+                            onPress={openImport}
+                        />
+                    </EmptyState>
                 }
             />
             {notesReport && (
@@ -94,3 +121,8 @@ const ReportDrafts = ({ navigation }) => {
 };
 
 export default ReportDrafts;
+
+const styles = StyleSheet.create({
+    toolbar: { borderBottomColor: colors.border, borderBottomWidth: 1 },
+    toolbarContent: { paddingVertical: spacing.sm },
+});

@@ -1,7 +1,7 @@
 import { formatCount } from "@cuebrief/domain/numbers";
 import { useEffect } from "react";
 import ErrorNotice from "../../components/feedback/ErrorNotice";
-import DiscardGuard from "../../components/imports/DiscardGuard";
+import DiscardGuard from "../../components/forms/DiscardGuard";
 import FileCard from "../../components/imports/FileCard";
 import FilePrompt from "../../components/imports/FilePrompt";
 import ImportFooter from "../../components/imports/ImportFooter";
@@ -32,8 +32,9 @@ const ReportImport = ({ navigation, route }) => {
     useEffect(() => {
         if (!result) return;
         showToast(describeResult(result));
-        navigation.popTo("Tabs", { screen: "ReportDrafts" });
-    }, [result, navigation, showToast]);
+        if (campaignId) navigation.goBack();
+        else navigation.popTo("Tabs", { screen: "ReportDrafts" });
+    }, [result, campaignId, navigation, showToast]);
 
     return (
         <ScrollScreen
@@ -55,7 +56,11 @@ const ReportImport = ({ navigation, route }) => {
             ) : (
                 <FilePrompt campaign={campaign} onChooseFile={filePicker.mutate} />
             )}
-            <DiscardGuard isEnabled={hasChoices && !result} />
+            <DiscardGuard
+                isEnabled={hasChoices && !result}
+                title="Discard this import?"
+                message="No drafts have been made yet, and your choices for this file won't be kept."
+            />
         </ScrollScreen>
     );
 };

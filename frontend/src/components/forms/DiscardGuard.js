@@ -3,7 +3,7 @@ import { useState } from "react";
 import SubmitDialog from "../dialogs/SubmitDialog";
 
 /** While `isEnabled`, asks before the screen is closed. */
-const DiscardGuard = ({ isEnabled }) => {
+const DiscardGuard = ({ isEnabled, title, message }) => {
     const navigation = useNavigation();
     const [pendingAction, setPendingAction] = useState(null);
     usePreventRemove(isEnabled, ({ data }) => setPendingAction(data.action));
@@ -12,8 +12,8 @@ const DiscardGuard = ({ isEnabled }) => {
     const closeDialog = () => setPendingAction(null);
     return (
         <SubmitDialog
-            title="Discard this import?"
-            message="No drafts have been made yet, and your choices for this file won't be kept."
+            title={title}
+            message={message}
             submitLabel="Discard"
             cancelLabel="Keep going"
             isDestructive
