@@ -31,11 +31,11 @@ test("an admin retires and restores a package", async ({ openApp, admin }) => {
 test("an admin edits the business details", async ({ openApp, admin }) => {
     const page = await openApp(admin, "/admin/business");
 
-    await getButton(page, "Edit details").click();
     await getTextbox(page, "Business name").fill("Northlight Promotion");
     await expectAccessible(page);
     await getButton(page, "Save").click();
 
-    await expect(getVisibleText(page, "Northlight Promotion")).toBeVisible();
-    await expectAccessible(page);
+    await expect(getVisibleText(page, "Business details saved.")).toBeVisible();
+    await page.reload();
+    await expect(getTextbox(page, "Business name")).toHaveValue("Northlight Promotion");
 });

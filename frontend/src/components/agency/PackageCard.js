@@ -3,8 +3,10 @@ import { calculatePrice } from "@cuebrief/domain/pricing";
 import { View } from "react-native";
 import { useRestorePackage, useRetirePackage } from "../../hooks/agency";
 import { useDisclosure } from "../../hooks/useDisclosure";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import { sharedStyles } from "../../theme/sharedStyles";
 import ActionButton from "../common/ActionButton";
+import IconAction from "../common/IconAction";
 import TintedChip from "../common/TintedChip";
 import ConfirmDialog from "../dialogs/ConfirmDialog";
 import ErrorNotice from "../feedback/ErrorNotice";
@@ -16,12 +18,9 @@ import PackagePrice from "./PackagePrice";
 const ACTIVE_APPEARANCE = { tone: "success", icon: "check-circle-outline", label: "On sale" };
 const RETIRED_APPEARANCE = { tone: "warning", icon: "archive-outline", label: "Retired" };
 
-const CardAction = (buttonProps) => (
-    <ActionButton mode="text" compact needsConnection {...buttonProps} />
-);
-
 const PackageCard = ({ adPackage }) => {
     const { id, name, active, ad_budget_cents, min_days, max_days } = adPackage;
+    const isOnline = useIsOnline();
     const editDialog = useDisclosure();
     const retireDialog = useDisclosure();
     const retirement = useRetirePackage(id);
@@ -29,16 +28,20 @@ const PackageCard = ({ adPackage }) => {
 
     const actions = (
         <View style={sharedStyles.row}>
-            {active ? (
-                <CardAction label="Retire" onPress={retireDialog.open} />
-            ) : (
-                <CardAction
-                    label="Restore"
-                    isBusy={restoration.isPending}
-                    onPress={restoration.mutate}
-                />
-            )}
-            <CardAction label="Edit" onPress={editDialog.open} />
+            <ActionButton
+                mode="text"
+                compact
+                label={active ? "Retire" : "Restore"}
+                needsConnection
+                isBusy={restoration.isPending}
+                onPress={active ? retireDialog.open : restoration.mutate}
+            />
+            <IconAction
+                icon="pencil-outline"
+                label={`Edit ${name}`}
+                disabled={!isOnline}
+                onPress={editDialog.open}
+            />
         </View>
     );
 
