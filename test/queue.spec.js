@@ -75,7 +75,8 @@ test("shortcut keys are plain text inside a dialog", async ({ openApp, staff }) 
     await getQueueRow(page, "Paper Moon").click();
     await getButton(page, "Start review").click();
 
-    await getTextbox(page, "Note to the artist").pressSequentially("j/k");
+    await expect(getTextbox(page, "Note to the artist")).toBeFocused();
+    await page.keyboard.type("j/k");
 
     await expect(getTextbox(page, "Note to the artist")).toHaveValue("j/k");
 });

@@ -54,10 +54,16 @@ const sendFailingMessage = async () => {
     await screen.findByText("Not sent. Try again soon.");
 };
 
-test("an inbox card opens its conversation", async () => {
+test("an inbox row opens its conversation", async () => {
     await openFromInbox();
 
     expect(await screen.findByText(MESSAGE.body)).toBeVisible();
+});
+
+test("the inbox takes its view from the link", async () => {
+    await renderApp({ user: STAFF, path: "messages?view=needs_reply", responses });
+
+    expect(await screen.findByRole("radio", { name: "Needs reply" })).toBeChecked();
 });
 
 test("a conversation polls only while it is visible", async () => {

@@ -65,6 +65,20 @@ test("the standard note is sent with the transition", async () => {
     });
 });
 
+test("the Reports card comes first while a report is due", async () => {
+    const dueCampaign = { ...campaign, report_due_since: campaign.created_at };
+    await renderApp({
+        user: STAFF,
+        path: STAFF_CAMPAIGN_PATH,
+        responses: { ...responses, "GET /staff/campaigns/campaign-1": dueCampaign },
+    });
+    await screen.findByText(ARTIST.email);
+
+    const [firstHeading] = screen.getAllByRole("heading", { name: /^(Brief|Reports)$/ });
+
+    expect(firstHeading).toHaveTextContent("Reports");
+});
+
 test("transitions are disabled offline", async () => {
     await renderApp({ user: STAFF, path: STAFF_CAMPAIGN_PATH, responses });
     await screen.findByText(ARTIST.email);

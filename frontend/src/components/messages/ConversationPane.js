@@ -1,13 +1,20 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../theme/tokens";
-import EmptyState from "../feedback/EmptyState";
-import ScreenHeader from "../layout/ScreenHeader";
+import { Text } from "react-native-paper";
+import { sharedStyles } from "../../theme/sharedStyles";
+import { colors, spacing } from "../../theme/tokens";
+import Caption from "../common/Caption";
 import ConversationView from "./ConversationView";
 
 const PaneFrame = ({ title, subtitle, actions, children }) => (
     <>
-        <View style={styles.header}>
-            <ScreenHeader title={title} subtitle={subtitle} actions={actions} />
+        <View style={[sharedStyles.row, styles.header]}>
+            <View style={sharedStyles.fill}>
+                <Text role="heading" aria-level={2} variant="titleMedium" numberOfLines={1}>
+                    {title}
+                </Text>
+                <Caption numberOfLines={1}>{subtitle}</Caption>
+            </View>
+            {actions}
         </View>
         {children}
     </>
@@ -15,23 +22,18 @@ const PaneFrame = ({ title, subtitle, actions, children }) => (
 
 /** The conversation of `campaignId`, beside the inbox on a wide screen. */
 const ConversationPane = ({ campaignId }) => (
-    <View style={styles.pane}>
-        {campaignId ? (
-            <ConversationView campaignId={campaignId} Frame={PaneFrame} />
-        ) : (
-            <EmptyState
-                icon="forum-outline"
-                tone="neutral"
-                title="Choose a conversation"
-                message="Its messages open here."
-            />
-        )}
-    </View>
+    <ConversationView campaignId={campaignId} Frame={PaneFrame} />
 );
 
 export default ConversationPane;
 
 const styles = StyleSheet.create({
-    pane: { flex: 1, borderLeftColor: colors.border, borderLeftWidth: 1 },
-    header: { backgroundColor: colors.surface },
+    header: {
+        minHeight: 60,
+        paddingLeft: spacing.md,
+        paddingRight: spacing.sm,
+        backgroundColor: colors.surface,
+        borderBottomColor: colors.border,
+        borderBottomWidth: 1,
+    },
 });

@@ -4,7 +4,6 @@ import { useDebounce } from "use-debounce";
 import { useStaffCampaign } from "../../hooks/queue";
 import { sharedStyles } from "../../theme/sharedStyles";
 import { sizes } from "../../theme/tokens";
-import EmptyState from "../feedback/EmptyState";
 import QueryState from "../feedback/QueryState";
 import StaffCampaignView from "./StaffCampaignView";
 
@@ -26,7 +25,7 @@ const OpenCampaign = memo(({ campaignId }) => {
 });
 
 /** The selected campaign, beside the queue on a wide screen. */
-const CampaignPane = ({ campaignId, hint }) => {
+const CampaignPane = ({ campaignId }) => {
     const [openId] = useDebounce(campaignId, SELECTION_DEBOUNCE_MS, { leading: true });
 
     return (
@@ -39,15 +38,7 @@ const CampaignPane = ({ campaignId, hint }) => {
             style={sharedStyles.fill}
             contentContainerStyle={[sharedStyles.contentColumn, styles.content]}
         >
-            {openId ? (
-                <OpenCampaign campaignId={openId} />
-            ) : (
-                <EmptyState
-                    icon="tray-full"
-                    title="Choose a campaign"
-                    message={`It opens here. ${hint}`}
-                />
-            )}
+            <OpenCampaign campaignId={openId} />
         </ScrollView>
     );
 };

@@ -8,6 +8,7 @@ import { getReturnedTotal } from "@cuebrief/domain/statuses";
 import { useWatch } from "react-hook-form";
 import { Text } from "react-native-paper";
 import { useApiForm } from "../../hooks/useApiForm";
+import { useIsWide } from "../../hooks/useIsWide";
 import FormDialog from "../dialogs/FormDialog";
 import DollarField from "../forms/DollarField";
 import TextField from "../forms/TextField";
@@ -46,6 +47,13 @@ const OutcomeDialog = ({
         onSuccess: onClose,
     });
     const note = useWatch({ control: form.control, name: "note" });
+    // On a phone, focusing the note would cover the rest of the dialog with the keyboard.
+    const isWide = useIsWide();
+
+    const insertSuggestedNote = () => {
+        form.setValue("note", suggestedNote, { shouldValidate: true });
+        if (isWide) form.setFocus("note");
+    };
 
     return (
         <FormDialog form={form} onClose={onClose} {...dialogProps}>
@@ -65,6 +73,7 @@ const OutcomeDialog = ({
                 label="Note to the artist"
                 hint="Shown on the timeline and sent by email."
                 multiline
+                autoFocus={isWide && !hasRefund}
                 characterLimit={MAX_NOTE_LENGTH}
             />
             {suggestedNote && note === "" && (
@@ -72,7 +81,7 @@ const OutcomeDialog = ({
                     icon="text-box-plus-outline"
                     title="Use the standard note"
                     description={suggestedNote}
-                    onPress={() => form.setValue("note", suggestedNote, { shouldValidate: true })}
+                    onPress={insertSuggestedNote}
                 />
             )}
         </FormDialog>

@@ -1,8 +1,10 @@
 import { QUEUE_VIEW_LABELS } from "@cuebrief/domain/queue";
 import { LIVE_STATUSES, STATUS_IDS, STATUS_LABELS } from "@cuebrief/domain/statuses";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useQueueCounts } from "../../hooks/queue";
+import { useIsWide } from "../../hooks/useIsWide";
 import { sharedStyles } from "../../theme/sharedStyles";
+import { spacing } from "../../theme/tokens";
 import ChipGroup from "../common/ChipGroup";
 import ViewTile from "./ViewTile";
 
@@ -10,6 +12,7 @@ const STATUSES_LIVE_FIRST = [...new Set([...LIVE_STATUSES, ...STATUS_IDS])];
 
 /** Chooses one view or one status, so that each count equals the rows that it opens. */
 const QueueFilters = ({ view, status, onChange }) => {
+    const isWide = useIsWide();
     const { data: counts } = useQueueCounts();
     const statusOptions = STATUSES_LIVE_FIRST.map((value) => ({
         value,
@@ -30,13 +33,21 @@ const QueueFilters = ({ view, status, onChange }) => {
                     />
                 ))}
             </View>
-            <ChipGroup
-                isScrollable
-                label="Status"
-                options={[{ value: undefined, label: "All" }, ...statusOptions]}
-                value={view ? null : status}
-                onChange={(value) => onChange({ status: value })}
-            />
+            {/* One row at every width, which leaves the height to the list. A mouse needs the scrollbar. */}
+            <ScrollView
+                horizontal
+                showsHorizontalScrollIndicator={isWide}
+                keyboardShouldPersistTaps="handled"
+                style={styles.statusScroller}
+                contentContainerStyle={styles.statusContent}
+            >
+                <ChipGroup
+                    label="Status"
+                    options={[{ value: undefined, label: "All" }, ...statusOptions]}
+                    value={view ? null : status}
+                    onChange={(value) => onChange({ status: value })}
+                />
+            </ScrollView>
         </View>
     );
 };
@@ -45,4 +56,6 @@ export default QueueFilters;
 
 const styles = StyleSheet.create({
     tiles: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+    statusScroller: { marginHorizontal: -spacing.md },
+    statusContent: { paddingHorizontal: spacing.md },
 });

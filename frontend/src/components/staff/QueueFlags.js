@@ -6,7 +6,7 @@ import TintedChip from "../common/TintedChip";
 
 const APPEARANCES_BY_VIEW = {
     requests: { icon: "hand-back-right-outline", tone: "danger" },
-    needs_reply: { icon: "message-reply-text-outline", tone: "accent" },
+    needs_reply: { icon: "reply-outline", tone: "warning" },
     past_end: { icon: "calendar-alert-outline", tone: "danger" },
     starting_soon: { icon: "calendar-clock-outline", tone: "warning" },
     report_due: { icon: "chart-box-outline", tone: "warning" },

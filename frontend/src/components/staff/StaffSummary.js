@@ -40,7 +40,7 @@ const StaffSummary = ({ campaign }) => {
                 title={
                     campaign.assignee_name ? `Assigned to ${campaign.assignee_name}` : "Unassigned"
                 }
-                description="Choose who runs this campaign"
+                description={!campaign.assignee_name && "Choose who runs this campaign"}
                 disabled={!isOnline}
                 onPress={assigneeDialog.open}
             />

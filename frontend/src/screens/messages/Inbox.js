@@ -1,46 +1,29 @@
-import { useCallback, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { QUEUE_VIEW_LABELS } from "@cuebrief/domain/queue";
 import ActionButton from "../../components/common/ActionButton";
 import ChipGroup from "../../components/common/ChipGroup";
-import PagedList from "../../components/layout/PagedList";
+import EmptyState from "../../components/feedback/EmptyState";
 import Screen from "../../components/layout/Screen";
-import ConversationCard from "../../components/messages/ConversationCard";
+import SplitView from "../../components/layout/SplitView";
 import ConversationPane from "../../components/messages/ConversationPane";
+import ConversationRow from "../../components/messages/ConversationRow";
 import EmptyInbox from "../../components/messages/EmptyInbox";
 import { useSession } from "../../context/SessionContext";
 import { useConversations } from "../../hooks/messages";
-import { useIsWide } from "../../hooks/useIsWide";
-import { sharedStyles } from "../../theme/sharedStyles";
+import { useCampaignSelection } from "../../hooks/useCampaignSelection";
 
 const VIEW_OPTIONS = [
     { value: undefined, label: "All" },
-    { value: "needs_reply", label: "Needs reply" },
+    { value: "mine", label: QUEUE_VIEW_LABELS.mine },
+    { value: "needs_reply", label: QUEUE_VIEW_LABELS.needs_reply },
     { value: "unread", label: "Unread" },
-    { value: "mine", label: "Mine" },
 ];
 
-const Inbox = ({ navigation }) => {
+const Inbox = ({ navigation, route }) => {
     const { isStaff } = useSession();
-    const isWide = useIsWide();
-    const [view, setView] = useState();
-    const [selectedId, setSelectedId] = useState();
+    const view = route.params?.view;
+    const { selectedId, openCampaign } = useCampaignSelection("Conversation");
     // Beside an open conversation the list polls too, so that the two agree.
-    const conversations = useConversations({ view }, { isPolling: isWide && Boolean(selectedId) });
-    const hasNoConversations = conversations.data?.length === 0 && !view;
-    const hasPane = isWide && !hasNoConversations;
-
-    const openConversation = useCallback(
-        (id) => (isWide ? setSelectedId(id) : navigation.navigate("Conversation", { id })),
-        [isWide, navigation],
-    );
-
-    const renderCard = ({ item }) => (
-        <ConversationCard
-            conversation={item}
-            isSelected={hasPane && item.campaign_id === selectedId}
-            onOpen={openConversation}
-        />
-    );
+    const conversations = useConversations({ view }, { isPolling: Boolean(selectedId) });
 
     return (
         <Screen
@@ -57,36 +40,42 @@ const Inbox = ({ navigation }) => {
                 )
             }
         >
-            <View style={styles.columns}>
-                <View style={hasPane ? styles.listColumn : sharedStyles.fill}>
-                    <PagedList
-                        query={conversations}
-                        keyExtractor={(conversation) => conversation.campaign_id}
-                        renderItem={renderCard}
-                        emptyState={<EmptyInbox view={view} />}
-                        header={
-                            isStaff &&
-                            !hasNoConversations && (
-                                <ChipGroup
-                                    isScrollable
-                                    label="View"
-                                    options={VIEW_OPTIONS}
-                                    value={view}
-                                    onChange={setView}
-                                />
-                            )
-                        }
+            <SplitView
+                label="Conversations"
+                query={conversations}
+                hasNoRecords={conversations.data?.length === 0 && !view}
+                filters={
+                    isStaff && (
+                        <ChipGroup
+                            isScrollable
+                            label="View"
+                            options={VIEW_OPTIONS}
+                            value={view}
+                            onChange={(value) => navigation.setParams({ view: value })}
+                        />
+                    )
+                }
+                keyExtractor={(conversation) => conversation.campaign_id}
+                renderItem={({ item }) => (
+                    <ConversationRow
+                        conversation={item}
+                        isSelected={item.campaign_id === selectedId}
+                        onOpen={openCampaign}
                     />
-                </View>
-                {hasPane && <ConversationPane campaignId={selectedId} />}
-            </View>
+                )}
+                emptyState={<EmptyInbox view={view} />}
+                detail={selectedId && <ConversationPane campaignId={selectedId} />}
+                placeholder={
+                    <EmptyState
+                        icon="forum-outline"
+                        tone="neutral"
+                        title="Choose a conversation"
+                        message="Its messages open here."
+                    />
+                }
+            />
         </Screen>
     );
 };
 
 export default Inbox;
-
-const styles = StyleSheet.create({
-    columns: { flex: 1, flexDirection: "row" },
-    listColumn: { width: 392 },
-});

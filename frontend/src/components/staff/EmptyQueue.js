@@ -38,7 +38,7 @@ const describeEmptyQueue = ({ view, status, searchText }) => {
     };
 };
 
-const QueueEmptyState = ({ onClearFilter, ...filter }) => (
+const EmptyQueue = ({ onClearFilter, ...filter }) => (
     <EmptyState {...describeEmptyQueue(filter)}>
         {Boolean(filter.view || filter.status) && (
             <ActionButton
@@ -50,4 +50,4 @@ const QueueEmptyState = ({ onClearFilter, ...filter }) => (
     </EmptyState>
 );
 
-export default QueueEmptyState;
+export default EmptyQueue;
