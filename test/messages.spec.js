@@ -163,7 +163,8 @@ test("staff save a reply, insert it and send it by keyboard", async ({
     await getButton(page, "Insert a saved reply").click();
     await expectAccessible(page);
     await page.getByRole("button", { name: /^Start date/ }).click();
-    await getTextbox(page, "Message").press("Control+Enter");
+    await expect(getTextbox(page, "Message")).toBeFocused();
+    await page.keyboard.press("Control+Enter");
 
     await expect(getBubble(page, "Hi Nova Quill, we start on Monday.")).toBeVisible();
     await expect(getTextbox(page, "Message")).toHaveValue("");

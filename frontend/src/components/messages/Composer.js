@@ -36,7 +36,7 @@ const useUnsentText = (campaignId) => {
 const Composer = ({ conversation, onSend }) => {
     const { isStaff } = useSession();
     const isOnline = useIsOnline();
-    const hasShortcut = useIsWide() && Platform.OS === "web";
+    const isDesktop = useIsWide() && Platform.OS === "web";
     const [text, setText] = useUnsentText(conversation.campaign_id);
     const inputRef = useRef(null);
 
@@ -60,17 +60,22 @@ const Composer = ({ conversation, onSend }) => {
         sendMessage();
     };
 
-    const appendText = (addition) => setText(`${text.trimEnd()}\n\n${addition}`.trimStart());
+    const appendText = (addition) => {
+        setText(`${text.trimEnd()}\n\n${addition}`.trimStart());
+        // The picker's dialog holds the focus until it has closed.
+        requestAnimationFrame(() => inputRef.current?.focus());
+    };
 
     return (
         <FieldFrame
             error={errorMessage}
-            hint={isOnline ? hasShortcut && "Ctrl or Cmd + Enter sends" : "Reconnect to send."}
+            hint={isOnline ? isDesktop && "Ctrl or Cmd + Enter sends" : "Reconnect to send."}
             counter={`${formatNumber(characterCount)} / ${formatNumber(MAX_MESSAGE_LENGTH)}`}
         >
             <OutlinedInput
                 ref={inputRef}
                 multiline
+                autoFocus={isDesktop}
                 aria-label="Message"
                 placeholder={isStaff ? "Write a reply" : "Write to the team"}
                 hasError={Boolean(errorMessage)}

@@ -19,6 +19,7 @@ const SavedReplyDialog = ({ reply, onClose }) => {
                 name="title"
                 label="Title"
                 hint="Only the team sees it."
+                autoFocus={!reply}
                 characterLimit={MAX_REPLY_TITLE_LENGTH}
             />
             <TextField

@@ -1,32 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { sharedStyles } from "../../theme/sharedStyles";
 import { spacing } from "../../theme/tokens";
 import ActionButton from "../common/ActionButton";
 import Caption from "../common/Caption";
-import ModalDialog from "../dialogs/ModalDialog";
+import SubmitDialog from "../dialogs/SubmitDialog";
 import Bubble from "./Bubble";
 import { threadStyles } from "./threadStyles";
-
-// Not a ConfirmDialog, because discarding needs no request and works offline.
-const DiscardDialog = ({ onDiscard, onClose }) => (
-    <ModalDialog
-        title="Discard this message?"
-        onClose={onClose}
-        actions={[
-            <ActionButton key="keep" mode="outlined" label="Keep it" onPress={onClose} />,
-            <ActionButton
-                key="discard"
-                isDestructive
-                label="Discard message"
-                onPress={onDiscard}
-            />,
-        ]}
-    >
-        <Text variant="bodyMedium">Its text is deleted from this device.</Text>
-    </ModalDialog>
-);
 
 const FailureControls = ({ failure, onRetry, onDiscard }) => {
     const discardDialog = useDisclosure();
@@ -41,7 +21,16 @@ const FailureControls = ({ failure, onRetry, onDiscard }) => {
                 <ActionButton mode="outlined" label="Retry" needsConnection onPress={onRetry} />
             </View>
             {discardDialog.isOpen && (
-                <DiscardDialog onDiscard={onDiscard} onClose={discardDialog.close} />
+                <SubmitDialog
+                    title="Discard this message?"
+                    message="Its text is deleted from this device."
+                    submitLabel="Discard message"
+                    cancelLabel="Keep it"
+                    isDestructive
+                    needsConnection={false}
+                    onSubmit={onDiscard}
+                    onClose={discardDialog.close}
+                />
             )}
         </>
     );
