@@ -12,7 +12,7 @@ import {
     SUCCEEDED_PAYMENT,
 } from "./support/payments";
 import { ARTIST, CAMPAIGN } from "./support/records";
-import { pressControl, renderApp } from "./support/renderApp";
+import { advanceTime, pressControl, renderApp } from "./support/renderApp";
 
 jest.mock("expo-haptics");
 
@@ -33,8 +33,6 @@ const payWithSheetResult = async (sheetResult, responses) => {
     await renderCheckout(responses);
     await pressControl("Pay $230.00");
 };
-
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 const countPolls = () => requests.filter(({ route }) => route === POLL_ROUTE).length;
 

@@ -1,46 +1,18 @@
-import { act, screen } from "@testing-library/react-native";
-import { Refusal, requests } from "./support/mockApi";
+import { screen } from "@testing-library/react-native";
+import {
+    CONVERSATION_PATH,
+    LIST_ROUTE,
+    MESSAGE,
+    MESSAGE_RESPONSES as responses,
+    SEND_ROUTE,
+} from "./support/messages";
+import { requests } from "./support/mockApi";
 import { ARTIST, STAFF } from "./support/records";
-import { fillField, pressControl, renderApp } from "./support/renderApp";
-
-const CONVERSATION_PATH = "campaigns/campaign-1/conversation";
-const LIST_ROUTE = "GET /campaigns/campaign-1/messages";
-const SEND_ROUTE = "POST /campaigns/campaign-1/messages";
-
-const MESSAGE = {
-    id: "message-1",
-    sequence_number: 1,
-    sender_id: ARTIST.id,
-    sender_name: ARTIST.display_name,
-    sender_role: "artist",
-    body: "When do the ads start?",
-    read_by_owner: true,
-    read_by_staff: true,
-    created_at: "2027-01-03T12:00:00.000Z",
-};
-
-const CONVERSATION = {
-    campaign_id: "campaign-1",
-    campaign_title: "Glass Tide video",
-    reference: "CB-7K3M9",
-    destination: "youtube",
-    owner_name: ARTIST.display_name,
-    unread_count: 0,
-    last_message_at: MESSAGE.created_at,
-    last_message: { ...MESSAGE, excerpt: MESSAGE.body },
-};
-
-const responses = {
-    "GET /conversations": [CONVERSATION],
-    "GET /campaigns/campaign-1/conversation": CONVERSATION,
-    "GET /staff/saved-replies": [{ id: "reply-1", title: "Greeting", body: "Hi {artist}!" }],
-    [LIST_ROUTE]: [MESSAGE],
-    [SEND_ROUTE]: new Refusal(503, "Try again soon."),
-};
+import { advanceTime, fillField, pressControl, renderApp } from "./support/renderApp";
 
 const listRequests = (expectedRoute) => requests.filter(({ route }) => route === expectedRoute);
 
-const advanceOnePoll = () => act(() => jest.advanceTimersByTimeAsync(30_000));
+const advanceOnePoll = () => advanceTime(30_000);
 
 const openFromInbox = async () => {
     await renderApp({ user: ARTIST, path: "messages", responses });

@@ -1,7 +1,7 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { requests } from "./support/mockApi";
 import { ARTIST, CAMPAIGN } from "./support/records";
-import { pressControl, renderApp } from "./support/renderApp";
+import { advanceTime, pressControl, renderApp } from "./support/renderApp";
 
 const DETAIL_ROUTE = "GET /campaigns/campaign-1";
 
@@ -16,7 +16,7 @@ const openDetail = async () => {
 
 const countPollsDuring = async (durationMs) => {
     requests.length = 0;
-    await act(() => jest.advanceTimersByTimeAsync(durationMs));
+    await advanceTime(durationMs);
     return requests.filter(({ route }) => route === DETAIL_ROUTE).length;
 };
 
@@ -30,7 +30,7 @@ test("Detail stops polling while another screen covers it", async () => {
     await openDetail();
 
     await pressControl(/Promote on another platform/);
-    await act(() => jest.advanceTimersByTimeAsync(1_000));
+    await advanceTime(1_000);
 
     expect(await countPollsDuring(90_000)).toBe(0);
 });

@@ -2,7 +2,7 @@ import axios from "axios";
 
 let responders = {};
 
-/** Every request since the last mockApi call, as `{ route, body, params, headers }`. */
+/** Every request since the last mockApi call, as `{ route, body, params, headers, timeout }`. */
 export const requests = [];
 
 export class Refusal {
@@ -10,6 +10,12 @@ export class Refusal {
         Object.assign(this, { status, message, errors });
     }
 }
+
+/** A responder for a server that never responds. It rejects as axios does after `timeout`. */
+export const rejectOnTimeout = ({ timeout }) =>
+    new Promise((_resolve, reject) => {
+        setTimeout(reject, timeout, new axios.AxiosError("timeout", axios.AxiosError.ECONNABORTED));
+    });
 
 /**
  * Sets the API's responses. Each key is a route such as "GET /campaigns". Each value is the
@@ -24,7 +30,8 @@ export const mockApi = (nextResponders) => {
 axios.defaults.adapter = async (config) => {
     const route = `${config.method.toUpperCase()} ${config.url}`;
     const body = typeof config.data === "string" ? JSON.parse(config.data) : config.data;
-    const request = { route, body, params: config.params, headers: config.headers };
+    const { params, headers, timeout } = config;
+    const request = { route, body, params, headers, timeout };
     requests.push(request);
 
     const responder =

@@ -14,11 +14,11 @@ jest.mock(
     () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
-jest.mock("expo-linking", () => ({ createURL: (path) => `cuebrief://${path}` }));
+jest.mock("expo-linking", () => ({ createURL: jest.fn((path) => `cuebrief://${path}`) }));
 jest.mock("expo-secure-store", () => {
     const values = new Map();
     return {
-        getItemAsync: async (key) => values.get(key) ?? null,
+        getItemAsync: jest.fn(async (key) => values.get(key) ?? null),
         setItemAsync: async (key, value) => values.set(key, value),
         deleteItemAsync: async (key) => values.delete(key),
     };
