@@ -1,6 +1,7 @@
 import { createArtist, createCampaign } from "../backend/test/support/factories.js";
+import { signOut } from "./support/accounts.js";
 import { expect, test } from "./support/fixtures.js";
-import { getCard, getVisibleText } from "./support/locators.js";
+import { getButton, getCard, getVisibleText } from "./support/locators.js";
 import { signIn } from "./support/session.js";
 import { readDeviceStorage } from "./support/storage.js";
 
@@ -78,4 +79,22 @@ test("an expired session leaves no cache or token on the device", async ({
 
     expect(storage).not.toContain(campaign.title);
     expect(storage).not.toContain(artist.token);
+});
+
+test("another tab follows a sign-out and the next account's sign-in", async ({
+    openApp,
+    server,
+    artist,
+}) => {
+    const { title } = await createCampaign(artist);
+    const page = await openApp(artist);
+    const otherPage = await page.context().newPage();
+    await otherPage.goto("/");
+    await expect(getVisibleText(otherPage, title)).toBeVisible();
+
+    await signOut(page);
+    await expect(getButton(otherPage, "Sign in")).toBeVisible();
+    await signIn(page, (await createArtist(server)).user.email);
+
+    await expect(getVisibleText(otherPage, "No campaigns yet")).toBeVisible();
 });

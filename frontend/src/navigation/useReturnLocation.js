@@ -12,35 +12,36 @@ const SIGN_IN_STATE = { routes: [{ name: "SignIn" }] };
  */
 export const useReturnLocation = () => {
     const { user, expiredUser } = useSession();
-    const memory = useRef({ isLaunch: true, pendingUrl: null, lastLocation: null }).current;
+    const tracker = useRef({ isLaunch: true, pendingUrl: null, lastLocation: null }).current;
     const userId = user?.id;
 
     useEffect(() => {
-        const { isLaunch } = memory;
-        memory.isLaunch = false;
+        const { isLaunch } = tracker;
+        tracker.isLaunch = false;
         if (userId) return;
 
-        memory.pendingUrl = null;
-        if (!expiredUser) memory.lastLocation = null;
+        if (!expiredUser) tracker.lastLocation = null;
         const deferUrl = (url) => {
-            if (url && !getStateFromUrl(url, null)) memory.pendingUrl = url;
+            if (url && !getStateFromUrl(url, null)) tracker.pendingUrl = url;
         };
         if (isLaunch) Linking.getInitialURL().then(deferUrl);
         const listener = Linking.addEventListener("url", ({ url }) => deferUrl(url));
         return () => listener.remove();
-    }, [memory, userId, expiredUser]);
+    }, [tracker, userId, expiredUser]);
 
     const getInitialState = () => {
         // At launch React Navigation reads the link itself.
-        if (memory.isLaunch) return undefined;
+        if (tracker.isLaunch) return undefined;
         if (!user) return SIGN_IN_STATE;
-        const linkedState = memory.pendingUrl && getStateFromUrl(memory.pendingUrl, user);
+        const linkedState = tracker.pendingUrl && getStateFromUrl(tracker.pendingUrl, user);
         if (linkedState) return linkedState;
-        return memory.lastLocation?.userId === userId ? memory.lastLocation.state : HOME_STATE;
+        return tracker.lastLocation?.userId === userId ? tracker.lastLocation.state : HOME_STATE;
     };
 
     const recordLocation = (state) => {
-        if (userId) memory.lastLocation = { userId, state };
+        if (!userId) return;
+        tracker.pendingUrl = null;
+        tracker.lastLocation = { userId, state };
     };
 
     return { initialState: getInitialState(), recordLocation };

@@ -4,22 +4,23 @@ export const CACHE_KEY = "cache";
 
 /** AsyncStorage scoped to one account, so that no other account on the device reads its keys. */
 export const createAccountStorage = (userId) => {
-    const prefix = `account:${userId}:`;
-    let isClosed = false;
+    const namespace = `account:${userId}:`;
+    const purgedPrefixes = [];
 
-    /** Deletes the keys that start with `keyPrefix`, and ignores throttled writes that land later. */
-    const close = async (keyPrefix = "") => {
-        isClosed = true;
+    /** Deletes the keys that start with `prefix`, and ignores throttled writes to them afterwards. */
+    const purgeKeys = async (prefix = "") => {
+        purgedPrefixes.push(prefix);
         const keys = await AsyncStorage.getAllKeys();
-        await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix + keyPrefix)));
+        await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(namespace + prefix)));
     };
 
     return {
-        getItem: (key) => AsyncStorage.getItem(prefix + key),
+        getItem: (key) => AsyncStorage.getItem(namespace + key),
         setItem: async (key, value) => {
-            if (!isClosed) await AsyncStorage.setItem(prefix + key, value);
+            const isPurged = purgedPrefixes.some((prefix) => key.startsWith(prefix));
+            if (!isPurged) await AsyncStorage.setItem(namespace + key, value);
         },
-        removeItem: (key) => AsyncStorage.removeItem(prefix + key),
-        close,
+        removeItem: (key) => AsyncStorage.removeItem(namespace + key),
+        purgeKeys,
     };
 };

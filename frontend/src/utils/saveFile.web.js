@@ -6,3 +6,6 @@ export const saveFile = async ({ bytes, fileName, mimeType }) => {
     Object.assign(document.createElement("a"), { href, download: fileName }).click();
     setTimeout(() => URL.revokeObjectURL(href), REVOKE_DELAY_MS);
 };
+
+/** A browser's downloads belong to its user, and the app keeps no copy. */
+export const deleteSavedFiles = async () => {};

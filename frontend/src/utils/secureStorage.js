@@ -5,3 +5,6 @@ export const secureStorage = {
     setItem: SecureStore.setItemAsync,
     removeItem: SecureStore.deleteItemAsync,
 };
+
+/** A phone runs one instance of the app, so no other writer exists. See the web implementation. */
+export const addStorageListener = () => {};
