@@ -1,6 +1,6 @@
 import { appendMessage } from "@cuebrief/domain/threads";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useCallback, useEffect } from "react";
 import { api } from "../api/client";
 import { buildQueryOptions, useApiQuery, usePagedQuery } from "./useApiQuery";
 
@@ -22,13 +22,21 @@ const invalidatePaths = (queryClient, paths) => {
 export const useUnreadCount = () =>
     useQuery(buildQueryOptions(UNREAD_PATH)).data?.unread_count ?? 0;
 
+/** Returns the function that reloads the unread count. */
+export const useRefreshUnreadCount = () => {
+    const queryClient = useQueryClient();
+    return useCallback(
+        () => queryClient.invalidateQueries({ queryKey: [UNREAD_PATH] }, { cancelRefetch: false }),
+        [queryClient],
+    );
+};
+
 /** Reloads the tab badge whenever `query` reloads, so that their counts agree. */
 const useBadgeSync = ({ isFetching }) => {
-    const queryClient = useQueryClient();
+    const refreshUnreadCount = useRefreshUnreadCount();
     useEffect(() => {
-        if (!isFetching) return;
-        queryClient.invalidateQueries({ queryKey: [UNREAD_PATH] }, { cancelRefetch: false });
-    }, [isFetching, queryClient]);
+        if (isFetching) refreshUnreadCount();
+    }, [isFetching, refreshUnreadCount]);
 };
 
 export const useConversations = (params, options) => {

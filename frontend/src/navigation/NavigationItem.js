@@ -1,10 +1,13 @@
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import CountBadge from "../components/common/CountBadge";
 import Icon from "../components/common/Icon";
 import { useUnreadCount } from "../hooks/messages";
 import { sharedStyles } from "../theme/sharedStyles";
 import { colors, radii, sizes, spacing, tones } from "../theme/tokens";
+
+// iOS has no trait for "tab", so VoiceOver would not announce the item as a control.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 const SidebarContent = ({ tab, color, isSelected, badgeCount }) => (
     <View style={[sharedStyles.spacedRow, styles.sidebarContent, isSelected && styles.selected]}>
@@ -36,7 +39,7 @@ const NavigationItem = ({ tab, isSelected, isInSidebar = false, onPress }) => {
 
     return (
         <TouchableRipple
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             aria-label={badgeCount > 0 ? `${tab.label}, ${badgeCount} unread` : tab.label}
             borderless

@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ScreenBoundary from "../components/layout/ScreenBoundary";
 import { useSession } from "../context/SessionContext";
+import { useRefreshUnreadCount } from "../hooks/messages";
 import { useIsWide } from "../hooks/useIsWide";
 import { sharedStyles } from "../theme/sharedStyles";
 import { colors } from "../theme/tokens";
@@ -25,9 +26,8 @@ const TabBar = ({ tabs, state, navigation }) => (
     </View>
 );
 
-// On the web an inactive tab would otherwise stay reachable with the Tab key.
 const TabScene = ({ children }) => (
-    <View style={useIsFocused() ? sharedStyles.fill : styles.hidden}>
+    <View style={[sharedStyles.fill, !useIsFocused() && styles.inactiveScene]}>
         <ScreenBoundary>{children}</ScreenBoundary>
     </View>
 );
@@ -35,11 +35,13 @@ const TabScene = ({ children }) => (
 const Tabs = () => {
     const tabs = listTabs(useSession().user);
     const isWide = useIsWide();
+    const refreshUnreadCount = useRefreshUnreadCount();
 
     return (
         <Tab.Navigator
             backBehavior="history"
             screenOptions={{ headerShown: false }}
+            screenListeners={{ focus: refreshUnreadCount }}
             screenLayout={({ children }) => <TabScene>{children}</TabScene>}
             tabBar={(props) => !isWide && <TabBar {...props} tabs={tabs} />}
         >
@@ -59,5 +61,6 @@ const styles = StyleSheet.create({
         borderTopColor: colors.border,
         borderTopWidth: 1,
     },
-    hidden: { display: "none" },
+    // Keeps a browser's Tab key out of the scene. On iOS it would destroy the scene's native views.
+    inactiveScene: Platform.select({ web: { display: "none" }, default: {} }),
 });

@@ -4,7 +4,8 @@ import { createURL } from "expo-linking";
 import { SERVER_URL } from "../api/client";
 import { getStackScreens, listTabs } from "./screens";
 
-const listPrefixes = () => [createURL(""), SERVER_URL].filter(Boolean);
+// Expo Go's links have a "/--" segment, which createURL omits for an empty path.
+const listPrefixes = () => [createURL("/").replace(/\/$/, ""), SERVER_URL].filter(Boolean);
 
 const pickPaths = (screenNames) =>
     Object.fromEntries(screenNames.map((name) => [name, SCREEN_PATHS[name]]));
