@@ -36,8 +36,9 @@ const serializeCache = (cache) => {
     const queries = [];
     let characterCount = 0;
     for (const query of newestFirst) {
-        characterCount += JSON.stringify(query).length;
-        if (characterCount > MAX_STORED_CHARACTERS) break;
+        const { length } = JSON.stringify(query);
+        if (characterCount + length > MAX_STORED_CHARACTERS) continue;
+        characterCount += length;
         queries.push(query);
     }
     return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
