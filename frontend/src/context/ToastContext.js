@@ -1,5 +1,5 @@
 import { createContext, use, useCallback, useState } from "react";
-import { StyleSheet } from "react-native";
+import { AccessibilityInfo, KeyboardAvoidingView, Platform, StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { radii, sizes } from "../theme/tokens";
 
@@ -13,21 +13,25 @@ export const ToastProvider = ({ children }) => {
     const [toast, setToast] = useState({ key: 0, message: "", isVisible: false });
     const showToast = useCallback((message) => {
         setToast(({ key }) => ({ key: key + 1, message, isVisible: true }));
+        // Snackbar is a live region, which iOS does not support.
+        if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
     }, []);
 
     return (
         <ToastContext value={showToast}>
             {children}
-            <Snackbar
-                key={toast.key}
-                visible={toast.isVisible}
-                duration={TOAST_DURATION_MS}
-                onDismiss={() => setToast({ ...toast, isVisible: false })}
-                wrapperStyle={styles.wrapper}
-                style={styles.snackbar}
-            >
-                {toast.message}
-            </Snackbar>
+            <KeyboardAvoidingView behavior="padding" style={styles.container}>
+                <Snackbar
+                    key={toast.key}
+                    visible={toast.isVisible}
+                    duration={TOAST_DURATION_MS}
+                    onDismiss={() => setToast({ ...toast, isVisible: false })}
+                    wrapperStyle={styles.wrapper}
+                    style={styles.snackbar}
+                >
+                    {toast.message}
+                </Snackbar>
+            </KeyboardAvoidingView>
         </ToastContext>
     );
 };
@@ -36,8 +40,10 @@ export const ToastProvider = ({ children }) => {
 export const useToast = () => use(ToastContext);
 
 const styles = StyleSheet.create({
+    container: { position: "absolute", bottom: 0, width: "100%", pointerEvents: "none" },
     wrapper: {
-        bottom: BOTTOM_OFFSET,
+        position: "relative",
+        marginBottom: BOTTOM_OFFSET,
         maxWidth: sizes.dialogWidth,
         alignSelf: "center",
         pointerEvents: "none",

@@ -4,10 +4,19 @@ import { sharedStyles } from "../../theme/sharedStyles";
 import { radii, sizes, spacing } from "../../theme/tokens";
 import ButtonRow from "../layout/ButtonRow";
 
+// The title does not scroll, so at the largest text sizes it would leave no room for the content.
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 /** Covers its parent with a dialog. `isScrollable={false}` is for content that has its own list. */
 const DialogFrame = ({ title, actions, isDismissable, isScrollable = true, onClose, children }) => (
     <Dialog visible dismissable={isDismissable} onDismiss={onClose} style={styles.dialog}>
-        <Text role="heading" aria-level={2} variant="titleLarge" style={styles.title}>
+        <Text
+            role="heading"
+            aria-level={2}
+            variant="titleLarge"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            style={styles.title}
+        >
             {title}
         </Text>
         {isScrollable ? (
