@@ -53,8 +53,12 @@ export const useImport = (campaignId) => {
         campaign_id: campaignId,
         matches: Array.from(matches, ([key, campaign_id]) => ({ key, campaign_id })),
     });
-    const [settledChoices] = useDebounce(choices, PREVIEW_DEBOUNCE_MS);
-    const preview = useImportPreview(asset, choices, Boolean(asset) && choices === settledChoices);
+    const [debouncedChoices] = useDebounce(choices, PREVIEW_DEBOUNCE_MS);
+    const preview = useImportPreview(
+        asset,
+        choices,
+        Boolean(asset) && choices === debouncedChoices,
+    );
     const confirmation = useApiMutation(() => uploadExport("/staff/imports", asset, choices));
 
     const filePicker = useMutation({

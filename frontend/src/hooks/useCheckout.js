@@ -25,32 +25,32 @@ export const useCheckout = ({ onPaid }) => {
     const [{ phase, attempt, notice }, setState] = useState({ phase: "review" });
     const setPhase = (nextPhase) => setState({ phase: nextPhase, attempt });
 
-    const showProblem = (nextNotice) => {
+    const showErrorNotice = (nextNotice) => {
         Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
         setState({ phase: "review", notice: nextNotice });
     };
 
     const showFailure = (message) =>
-        showProblem({ tone: "danger", title: "Payment not completed", message });
+        showErrorNotice({ tone: "danger", title: "Payment not completed", message });
 
-    const start = useStartPayment({
+    const startMutation = useStartPayment({
         onMutate: () => setState({ phase: "review" }),
         onSuccess: (nextAttempt) => setState({ phase: "collecting", attempt: nextAttempt }),
-        onError: (error) => showProblem(describeStartError(error)),
+        onError: (error) => showErrorNotice(describeStartError(error)),
     });
-    const abandonment = useAbandonPayment(attempt?.payment.id);
+    const abandonMutation = useAbandonPayment(attempt?.payment.id);
 
     const handleSheetClose = ({ outcome, message }) => {
         if (outcome === "succeeded") return setPhase("confirming");
 
         // A sheet can report a cancellation after a charge, so the server decides what happened.
         setPhase("abandoning");
-        abandonment.mutate(undefined, {
+        abandonMutation.mutate(undefined, {
             onSuccess: (payment) => {
                 if (isClosedUnpaid(payment)) showFailure(message ?? payment.failure_reason);
                 else setPhase("confirming");
             },
-            onError: () => showProblem(UNKNOWN_RESULT_NOTICE),
+            onError: () => showErrorNotice(UNKNOWN_RESULT_NOTICE),
         });
     };
 
@@ -65,8 +65,8 @@ export const useCheckout = ({ onPaid }) => {
         phase,
         attempt,
         notice,
-        isBusy: start.isPending || phase !== "review",
-        startPayment: start.mutate,
+        isBusy: startMutation.isPending || phase !== "review",
+        startPayment: startMutation.mutate,
         handleSheetClose,
         handleSuccess,
         handleFailure: showFailure,

@@ -35,11 +35,11 @@ export const useOutbox = (campaignId, messages) => {
     });
 
     // A request can fail after the server has stored its message.
-    const hasArrived = (entry) => messages.some((message) => hasSameKey(message, entry));
-    const arrivedEntry = storedEntries.find(hasArrived);
+    const isDelivered = (entry) => messages.some((message) => hasSameKey(message, entry));
+    const deliveredEntry = storedEntries.find(isDelivered);
     useEffect(() => {
-        if (arrivedEntry) removeEntry(arrivedEntry);
-    }, [arrivedEntry, removeEntry]);
+        if (deliveredEntry) removeEntry(deliveredEntry);
+    }, [deliveredEntry, removeEntry]);
 
     const sendText = (body) => {
         const entry = { idempotency_key: randomUUID(), body };
@@ -48,7 +48,7 @@ export const useOutbox = (campaignId, messages) => {
     };
 
     const entries = storedEntries
-        .filter((entry) => !hasArrived(entry))
+        .filter((entry) => !isDelivered(entry))
         .map((entry) => ({
             ...entry,
             isSending: sendingEntries.some((other) => hasSameKey(other, entry)),
