@@ -1,8 +1,9 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { createURL } from "expo-linking";
+import { Linking } from "react-native";
 import { mockApi } from "./support/mockApi";
-import { ARTIST } from "./support/records";
-import { pressControl, renderApp, TAB_ROLE } from "./support/renderApp";
+import { ARTIST, CAMPAIGN } from "./support/records";
+import { advanceTime, pressControl, renderApp, TAB_ROLE } from "./support/renderApp";
 import { SESSION_RESPONSES, signIn } from "./support/session";
 
 const EXPO_GO_ORIGIN = "exp://localhost:8081";
@@ -11,6 +12,12 @@ const EXPO_GO_ORIGIN = "exp://localhost:8081";
 const createExpoGoUrl = (path) => EXPO_GO_ORIGIN + (path && `/--/${path.replace(/^\//, "")}`);
 
 const createBuildUrl = (path) => `cuebrief://${path}`;
+
+const receiveLink = async (path) => {
+    const [, listener] = Linking.addEventListener.mock.lastCall;
+    act(() => listener({ url: createBuildUrl(path) }));
+    await advanceTime(0);
+};
 
 describe.each([
     [`${EXPO_GO_ORIGIN}/--/`, createExpoGoUrl],
@@ -46,4 +53,18 @@ test("the unread badge refreshes when a tab gains focus", async () => {
     await pressControl("Billing", TAB_ROLE);
 
     expect(await screen.findByRole(TAB_ROLE, { name: "Messages, 2 unread" })).toBeVisible();
+});
+
+test("a link to another campaign closes the dialog about the open one", async () => {
+    const responses = {
+        "GET /campaigns/campaign-1": CAMPAIGN,
+        "GET /campaigns/campaign-2": { ...CAMPAIGN, id: "campaign-2" },
+    };
+    await renderApp({ user: ARTIST, path: "campaigns/campaign-1", responses });
+    await receiveLink("campaigns/campaign-2");
+    await pressControl("Cancel campaign");
+
+    await receiveLink("campaigns/campaign-1");
+
+    expect(screen.queryByText("Cancel this campaign?")).not.toBeOnTheScreen();
 });

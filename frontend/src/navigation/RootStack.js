@@ -11,6 +11,11 @@ import Tabs from "./Tabs";
 
 const Stack = createNativeStackNavigator();
 
+// A deep link can change the open screen's `id`. The key discards its state for the previous record.
+const renderScreen = ({ route, children }) => (
+    <ScreenBoundary key={route.params?.id}>{children}</ScreenBoundary>
+);
+
 const RootStack = () => {
     const { user } = useSession();
     const isWide = useIsWide();
@@ -19,7 +24,7 @@ const RootStack = () => {
     return (
         <Stack.Navigator
             screenOptions={{ headerShown: false }}
-            screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+            screenLayout={renderScreen}
             layout={({ children, state, navigation }) => (
                 <View style={styles.layout}>
                     {user && isWide && (
