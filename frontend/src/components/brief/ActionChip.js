@@ -4,7 +4,7 @@ import { sharedStyles } from "../../theme/sharedStyles";
 import { radii, sizes, spacing, tones } from "../../theme/tokens";
 import Icon from "../common/Icon";
 
-/** A chip that adds or removes a value. `verb` starts its accessible name. */
+/** A button in the shape of a chip. `verb` starts its accessible name. */
 const ActionChip = ({ verb, label, icon, tone = "neutral", onPress }) => {
     const { background, text: color } = tones[tone];
 
@@ -24,7 +24,7 @@ const ActionChip = ({ verb, label, icon, tone = "neutral", onPress }) => {
                 >
                     {label}
                 </Text>
-                {icon && <Icon name={icon} size={16} color={color} />}
+                <Icon name={icon} size={16} color={color} />
             </View>
         </TouchableRipple>
     );

@@ -7,12 +7,13 @@ import { View } from "react-native";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { sharedStyles } from "../../theme/sharedStyles";
 import Caption from "../common/Caption";
-import CountryDialog from "../forms/CountryDialog";
 import FieldFrame from "../forms/FieldFrame";
 import PickerButton from "../forms/PickerButton";
 import ActionChip from "./ActionChip";
+import CountryDialog from "./CountryDialog";
 
 const LABEL = "Target countries";
+const MAX_CHIP_COUNT = 8;
 
 const CountriesField = ({ form }) => {
     const { field, fieldState } = useController({ control: form.control, name: "countries" });
@@ -21,9 +22,12 @@ const CountriesField = ({ form }) => {
     const hasSelection = selectedCodes.length > 0;
 
     const isSelected = (code) => selectedCodes.includes(code);
-    const addCountries = (codes) => field.onChange([...new Set([...selectedCodes, ...codes])]);
+    const mergeCodes = (codes) => [...new Set([...selectedCodes, ...codes])];
+    const addCountries = (codes) => field.onChange(mergeCodes(codes));
     const removeCountry = (code) => field.onChange(selectedCodes.filter((other) => other !== code));
-    const unusedPresets = COUNTRY_PRESETS.filter(({ codes }) => !codes.every(isSelected));
+    const unusedPresets = COUNTRY_PRESETS.filter(
+        ({ codes }) => !codes.every(isSelected) && mergeCodes(codes).length <= MAX_COUNTRY_COUNT,
+    );
 
     return (
         <View style={sharedStyles.tightStack}>
@@ -39,7 +43,7 @@ const CountriesField = ({ form }) => {
             </FieldFrame>
             {hasSelection && (
                 <View style={sharedStyles.wrappingRow}>
-                    {selectedCodes.map((code) => (
+                    {selectedCodes.slice(0, MAX_CHIP_COUNT).map((code) => (
                         <ActionChip
                             key={code}
                             verb="Remove"
@@ -49,9 +53,18 @@ const CountriesField = ({ form }) => {
                             onPress={() => removeCountry(code)}
                         />
                     ))}
+                    {selectedCodes.length > MAX_CHIP_COUNT && (
+                        <ActionChip
+                            verb="Show"
+                            label={`${selectedCodes.length - MAX_CHIP_COUNT} more`}
+                            icon="chevron-right"
+                            tone="primary"
+                            onPress={dialog.open}
+                        />
+                    )}
                 </View>
             )}
-            {unusedPresets.length > 0 && selectedCodes.length < MAX_COUNTRY_COUNT && (
+            {unusedPresets.length > 0 && (
                 <>
                     <Caption>Add a region in one tap</Caption>
                     <View style={sharedStyles.wrappingRow}>
@@ -71,7 +84,6 @@ const CountriesField = ({ form }) => {
                 <CountryDialog
                     title={LABEL}
                     selectedCodes={selectedCodes}
-                    maxCount={MAX_COUNTRY_COUNT}
                     onToggle={(code) =>
                         isSelected(code) ? removeCountry(code) : addCountries([code])
                     }

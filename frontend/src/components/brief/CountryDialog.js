@@ -1,22 +1,26 @@
 import { getCountryName, searchCountries } from "@cuebrief/domain/countries";
+import { MAX_COUNTRY_COUNT } from "@cuebrief/domain/schemas/campaigns";
 import { useMemo, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import ActionButton from "../common/ActionButton";
 import Caption from "../common/Caption";
 import ModalDialog from "../dialogs/ModalDialog";
-import OptionRow from "./OptionRow";
-import SearchField from "./SearchField";
+import OptionRow from "../forms/OptionRow";
+import SearchField from "../forms/SearchField";
 
-/** A searchable list of countries. With a `maxCount` above 1 it is a multiple choice. */
-const CountryDialog = ({ title, selectedCodes, maxCount = 1, onToggle, onClose }) => {
-    const [searchText = "", setSearchText] = useState();
-    const codes = useMemo(() => searchCountries(searchText), [searchText]);
-    const isMultiple = maxCount > 1;
-    const isFull = isMultiple && selectedCodes.length >= maxCount;
+/** A searchable list of countries. Those selected when it opens are listed first. */
+const CountryDialog = ({ title, selectedCodes, onToggle, onClose }) => {
+    const [searchText, setSearchText] = useState();
+    const [allCodes] = useState(() => [...new Set([...selectedCodes, ...searchCountries("")])]);
+    const codes = useMemo(
+        () => (searchText ? searchCountries(searchText) : allCodes),
+        [searchText, allCodes],
+    );
+    const isFull = selectedCodes.length >= MAX_COUNTRY_COUNT;
 
     const renderCountry = ({ item: code }) => (
         <OptionRow
-            role={isMultiple ? "checkbox" : "radio"}
+            role="checkbox"
             label={getCountryName(code)}
             isSelected={selectedCodes.includes(code)}
             disabled={isFull && !selectedCodes.includes(code)}
@@ -32,11 +36,9 @@ const CountryDialog = ({ title, selectedCodes, maxCount = 1, onToggle, onClose }
             actions={<ActionButton label="Done" onPress={onClose} />}
         >
             <SearchField label="Search countries" debounceMs={50} onSearch={setSearchText} />
-            {isMultiple && (
-                <Caption role="status">
-                    {selectedCodes.length} of up to {maxCount} selected
-                </Caption>
-            )}
+            <Caption role="status">
+                {selectedCodes.length} of up to {MAX_COUNTRY_COUNT} selected
+            </Caption>
             <FlatList
                 data={codes}
                 keyExtractor={(code) => code}
