@@ -2,17 +2,15 @@ import { formatRecentTime } from "@cuebrief/domain/dates";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { useRefresh } from "../../hooks/useRefresh";
 import { sharedStyles } from "../../theme/sharedStyles";
 import { spacing, tones } from "../../theme/tokens";
-import ActionButton from "../common/ActionButton";
 import Icon from "../common/Icon";
 import { hasVisibleData } from "./QueryState";
+import RetryButton from "./RetryButton";
 
 /** Says that the device is offline or that `query` failed to refresh, and how old its data is. */
 const ConnectionBanner = ({ query }) => {
     const isOnline = useIsOnline();
-    const { refreshing, onRefresh } = useRefresh();
     if (isOnline && !query?.error) return null;
     // With no data, QueryState fills the screen with the same message.
     if (query && !hasVisibleData(query)) return null;
@@ -32,9 +30,7 @@ const ConnectionBanner = ({ query }) => {
                     </Text>
                 )}
             </View>
-            {isOnline && (
-                <ActionButton mode="text" label="Retry" isBusy={refreshing} onPress={onRefresh} />
-            )}
+            {isOnline && <RetryButton query={query} mode="text" />}
         </View>
     );
 };

@@ -1,17 +1,18 @@
 import { useIsRestoring } from "@tanstack/react-query";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import ActionButton from "../common/ActionButton";
 import Caption from "../common/Caption";
 import EmptyState from "./EmptyState";
-import ErrorNotice from "./ErrorNotice";
+import Notice from "./Notice";
 import OfflineState from "./OfflineState";
+import RetryButton from "./RetryButton";
 import Spinner from "./Spinner";
 
 const NOT_CACHED_MESSAGE = "This isn't saved on your device yet. It loads when you reconnect.";
 
+const isDenied = (error) => error?.status === 403 || error?.status === 404;
+
 /** Cached data stays visible after a failed refresh, unless the server has since denied it. */
-export const hasVisibleData = ({ data, error }) =>
-    data !== undefined && error?.status !== 403 && error?.status !== 404;
+export const hasVisibleData = ({ data, error }) => data !== undefined && !isDenied(error);
 
 /**
  * Renders `children(data)`, or the query's loading, offline or error state.
@@ -28,7 +29,24 @@ const QueryState = ({ query, isInline = false, children }) => {
         return <OfflineState message={NOT_CACHED_MESSAGE} />;
     }
     if (!query.error) return <Spinner size={isInline ? "small" : "large"} />;
-    if (isInline) return <ErrorNotice error={query.error} onRetry={query.refetch} />;
+    if (isInline) {
+        return (
+            <Notice tone="danger" message={query.error.message}>
+                <RetryButton query={query} mode="outlined" />
+            </Notice>
+        );
+    }
+
+    if (isDenied(query.error)) {
+        return (
+            <EmptyState
+                icon="lock-outline"
+                tone="neutral"
+                title="This isn't available"
+                message={query.error.message}
+            />
+        );
+    }
 
     return (
         <EmptyState
@@ -37,7 +55,7 @@ const QueryState = ({ query, isInline = false, children }) => {
             title="This didn't load"
             message={query.error.message}
         >
-            <ActionButton label="Retry" onPress={query.refetch} />
+            <RetryButton query={query} />
         </EmptyState>
     );
 };
