@@ -28,7 +28,7 @@ test.each([
     ["2027-03-15T14:59Z", "Day 14 of 14"],
     ["2027-03-15T15:00Z", "Wrapping up"],
 ])("at %s an active campaign reads %j", (now, expectedTitle) => {
-    const { title } = describeNextStep({ ...CAMPAIGN, status: "active" }, Date.parse(now));
+    const { title } = describeNextStep({ ...CAMPAIGN, status: "active" }, { now: Date.parse(now) });
 
     expect(title).toBe(expectedTitle);
 });
@@ -47,4 +47,40 @@ test("a refund owed is the team's next step", () => {
     });
 
     expect(nextStep).toMatchObject({ actor: "staff", detail: expect.stringContaining("$230.00") });
+});
+
+test("an ended campaign states the money that was sent back", () => {
+    const campaign = { ...CAMPAIGN, status: "completed", refunded_cents: 1_026 };
+
+    expect(describeNextStep(campaign).detail).toContain("$10.26 was sent back to your card.");
+});
+
+test.each([
+    ["pending", "Payment not confirmed yet"],
+    ["failed", "Pay to send it to the team"],
+])("an unpaid campaign with a %s payment reads %j", (status, expectedTitle) => {
+    const payments = [{ status, disputes: [] }];
+
+    const { title } = describeNextStep({ ...CAMPAIGN, status: "awaiting_payment" }, { payments });
+
+    expect(title).toBe(expectedTitle);
+});
+
+test("an open stop request replaces the description of the launch", () => {
+    const requests = [{ kind: "stop", status: "open" }];
+
+    const { detail } = describeNextStep({ ...CAMPAIGN, status: "in_review" }, { requests });
+
+    expect(detail).toMatch(/^You asked to stop/);
+});
+
+test.each([
+    ["an open change request", 1, { requests: [{ kind: "change", status: "open" }] }],
+    ["an accepted change request", 0, { requests: [{ kind: "change", status: "accepted" }] }],
+    ["an open dispute", 1, { payments: [{ disputes: [{ status: "open" }] }] }],
+    ["a closed dispute", 0, { payments: [{ disputes: [{ status: "won" }] }] }],
+])("the note count for %s is %i", (_description, expectedCount, records) => {
+    const campaign = { ...CAMPAIGN, status: "active", work_started: true };
+
+    expect(describeNextStep(campaign, records).notes).toHaveLength(expectedCount);
 });

@@ -51,10 +51,11 @@ const CreativeCard = ({ campaign }) => {
     const isEditable = !isStaff && canAddArtwork(campaign);
     const clipUrls = [...new Set(campaign.clip_urls)];
     const isEmpty = artwork.data?.length === 0 && clipUrls.length === 0 && !campaign.ad_text;
+    if (isEmpty && !isEditable && !isStaff) return null;
 
     return (
         <SectionCard title="Creative material">
-            {isEmpty && !isEditable && (
+            {isEmpty && isStaff && (
                 <Caption variant="bodyMedium">This brief has no artwork, clips or ad text.</Caption>
             )}
             <QueryState query={artwork} isInline>

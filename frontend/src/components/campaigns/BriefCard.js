@@ -9,9 +9,19 @@ import SectionCard from "../layout/SectionCard";
 import LinkRow from "./LinkRow";
 
 const ContentLink = ({ campaign }) => {
-    const label = useReplacementLink(campaign) ? "Original link, no longer used" : "Content link";
+    const replacementLink = useReplacementLink(campaign);
+    if (campaign.content_url === ERASED_LINK) return null;
+    if (!replacementLink) return <LinkRow label="Content link" url={campaign.content_url} />;
+
     return (
-        campaign.content_url !== ERASED_LINK && <LinkRow label={label} url={campaign.content_url} />
+        <>
+            <LinkRow label="Link now in use" url={replacementLink} />
+            <DetailRow
+                isStacked
+                label="Original link, no longer used"
+                value={campaign.content_url}
+            />
+        </>
     );
 };
 

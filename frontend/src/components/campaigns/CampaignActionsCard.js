@@ -17,11 +17,11 @@ const CampaignActionsCard = ({ campaign }) => {
     const openCopy = (mode) => navigation.navigate("NewCampaign", { from: campaign.id, mode });
 
     return (
-        <SectionCard title="More">
+        <SectionCard>
             <ListRow
                 icon="share-variant-outline"
                 title="Promote on another platform"
-                description="Starts from this brief"
+                description="A new campaign from this brief"
                 disabled={!isOnline}
                 onPress={() => openCopy("platform")}
             />
@@ -29,7 +29,7 @@ const CampaignActionsCard = ({ campaign }) => {
                 <ListRow
                     icon="repeat"
                     title="Run again"
-                    description="A new campaign with the same brief"
+                    description="A new campaign with the same link"
                     disabled={!isOnline}
                     onPress={() => openCopy("again")}
                 />

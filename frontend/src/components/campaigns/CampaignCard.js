@@ -2,7 +2,7 @@ import { formatRecentTime } from "@cuebrief/domain/dates";
 import { formatCents } from "@cuebrief/domain/money";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { sharedStyles } from "../../theme/sharedStyles";
 import Caption from "../common/Caption";
@@ -15,22 +15,18 @@ const CampaignCard = ({ campaign }) => {
 
     return (
         <PressableCard onPress={() => navigation.navigate("CampaignDetail", { id: campaign.id })}>
-            <CampaignHeading campaign={campaign} numberOfLines={2} />
-            <View style={sharedStyles.row}>
-                <View style={[sharedStyles.wrappingRow, sharedStyles.fill]}>
-                    <StatusChips campaign={campaign} />
-                </View>
-                <View style={styles.figures}>
+            <CampaignHeading campaign={campaign} />
+            <View style={sharedStyles.tightStack}>
+                <View style={sharedStyles.row}>
+                    <View style={[sharedStyles.wrappingRow, sharedStyles.fill]}>
+                        <StatusChips campaign={campaign} />
+                    </View>
                     <Text variant="labelLarge">{formatCents(campaign.total_cents)}</Text>
-                    <Caption>Updated {formatRecentTime(campaign.updated_at)}</Caption>
                 </View>
+                <Caption>Updated {formatRecentTime(campaign.updated_at)}</Caption>
             </View>
         </PressableCard>
     );
 };
 
 export default memo(CampaignCard);
-
-const styles = StyleSheet.create({
-    figures: { maxWidth: "50%", alignItems: "flex-end" },
-});

@@ -5,8 +5,8 @@ import { sharedStyles } from "../../theme/sharedStyles";
 import Caption from "../common/Caption";
 import DestinationIcon from "./DestinationIcon";
 
-/** A campaign's icon, title, destination, artist and release. `children` follow on the same row. */
-const CampaignHeading = ({ campaign, variant = "titleMedium", numberOfLines, children }) => {
+/** A campaign's icon, title, destination, artist and release. */
+const CampaignHeading = ({ campaign }) => {
     const { destination, title, artist_name, release_name } = campaign;
     const subtitle = [DESTINATIONS[destination].label, artist_name, release_name].filter(Boolean);
 
@@ -14,12 +14,11 @@ const CampaignHeading = ({ campaign, variant = "titleMedium", numberOfLines, chi
         <View style={sharedStyles.spacedRow}>
             <DestinationIcon destination={destination} />
             <View style={sharedStyles.fill}>
-                <Text variant={variant} numberOfLines={numberOfLines}>
+                <Text variant="titleMedium" numberOfLines={2}>
                     {title}
                 </Text>
-                <Caption numberOfLines={numberOfLines}>{subtitle.join(" · ")}</Caption>
+                <Caption numberOfLines={2}>{subtitle.join(" · ")}</Caption>
             </View>
-            {children}
         </View>
     );
 };

@@ -1,6 +1,8 @@
 import { describeNextStep } from "@cuebrief/domain/nextStep";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import { useCampaignPayments } from "../../hooks/payments";
+import { useRequests } from "../../hooks/requests";
 import { sharedStyles } from "../../theme/sharedStyles";
 import { colors, spacing } from "../../theme/tokens";
 import Icon from "../common/Icon";
@@ -10,7 +12,12 @@ import GradientCard from "../layout/GradientCard";
 const ACTOR_LABELS = { artist: "Next step: you", staff: "Next step: the team" };
 
 const NextStepBanner = ({ campaign }) => {
-    const { actor, title, detail, progress } = describeNextStep(campaign);
+    const { data: payments } = useCampaignPayments(campaign.id);
+    const { data: requests } = useRequests(campaign);
+    const { actor, title, detail, notes, progress } = describeNextStep(campaign, {
+        payments,
+        requests,
+    });
 
     return (
         <GradientCard>
@@ -26,17 +33,17 @@ const NextStepBanner = ({ campaign }) => {
             <Text variant="bodyMedium" style={sharedStyles.onGradientText}>
                 {detail}
             </Text>
-            {!campaign.work_started && (
-                <View style={[sharedStyles.row, styles.notStarted]}>
+            {notes.map((note) => (
+                <View key={note} style={[sharedStyles.row, styles.note]}>
                     <Icon name="information-outline" size={18} color={colors.onPrimary} />
                     <Text
                         variant="labelMedium"
                         style={[sharedStyles.fill, sharedStyles.onGradientText]}
                     >
-                        Created does not mean advertising has started
+                        {note}
                     </Text>
                 </View>
-            )}
+            ))}
         </GradientCard>
     );
 };
@@ -44,7 +51,7 @@ const NextStepBanner = ({ campaign }) => {
 export default NextStepBanner;
 
 const styles = StyleSheet.create({
-    notStarted: {
+    note: {
         marginTop: spacing.xs,
         paddingTop: spacing.sm + spacing.xs,
         borderTopColor: colors.onGradientTrack,

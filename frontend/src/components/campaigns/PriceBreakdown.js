@@ -5,7 +5,7 @@ import Caption from "../common/Caption";
 import DetailRow from "../layout/DetailRow";
 import SectionCard from "../layout/SectionCard";
 
-const PriceBreakdown = ({ price, children }) => (
+const PriceBreakdown = ({ price }) => (
     <SectionCard title="Price">
         <DetailRow label="Advertising budget" value={formatCents(price.ad_budget_cents)} />
         <DetailRow label="Management fee" value={formatCents(price.fee_cents)} />
@@ -15,7 +15,6 @@ const PriceBreakdown = ({ price, children }) => (
             The budget buys ads. The fee, {FEE_PERCENT}% of the budget and at least $
             {MIN_FEE_CENTS / 100}, pays the team to run them.
         </Caption>
-        {children}
     </SectionCard>
 );
 

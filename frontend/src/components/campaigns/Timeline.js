@@ -24,7 +24,7 @@ const getEventAppearance = (event, { stopped_by_request }) =>
 
 const TimelineEntry = ({ appearance: { icon, tone, label }, event, isLast }) => (
     <View role="listitem" style={styles.entry}>
-        <View style={styles.rail}>
+        <View style={styles.iconColumn}>
             <IconTile icon={icon} tone={tone} size={32} />
             {!isLast && <View style={styles.line} />}
         </View>
@@ -75,7 +75,7 @@ export default Timeline;
 
 const styles = StyleSheet.create({
     entry: { flexDirection: "row", gap: spacing.md },
-    rail: { alignItems: "center" },
+    iconColumn: { alignItems: "center" },
     line: { flex: 1, width: 2, marginVertical: spacing.xs, backgroundColor: colors.border },
     body: { flex: 1, gap: 2 },
     spacedBody: { paddingBottom: spacing.md },

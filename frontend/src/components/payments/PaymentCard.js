@@ -12,13 +12,8 @@ import ShowMoreButton from "../feedback/ShowMoreButton";
 import SectionCard from "../layout/SectionCard";
 import PaymentSummary from "./PaymentSummary";
 
-const REFUND_OWED_MESSAGES = {
-    artist: "The team will send it to the card that paid.",
-    staff: "Refund it in Stripe. This clears when Stripe reports the refund.",
-};
-
 const PaymentCard = ({ campaign }) => {
-    const { user, isStaff } = useSession();
+    const { isStaff } = useSession();
     const payments = useCampaignPayments(campaign.id);
     if (!payments.data?.length && !payments.isLoadingError) return null;
 
@@ -37,12 +32,12 @@ const PaymentCard = ({ campaign }) => {
 
     return (
         <SectionCard title="Payments">
-            {campaign.refund_owed_cents > 0 && (
+            {isStaff && campaign.refund_owed_cents > 0 && (
                 <Notice
                     tone="accent"
                     icon="cash-refund"
                     title={`${formatCents(campaign.refund_owed_cents)} still to be refunded`}
-                    message={REFUND_OWED_MESSAGES[user.role]}
+                    message="Refund it in Stripe. This clears when Stripe reports the refund."
                 />
             )}
             <QueryState query={payments} isInline>

@@ -53,7 +53,7 @@ const PaymentSummary = ({ payment }) => {
                     />
                     <Text
                         variant="titleMedium"
-                        style={status === "failed" && sharedStyles.mutedText}
+                        style={status === "failed" && [sharedStyles.mutedText, styles.failedAmount]}
                     >
                         {formatCents(amount_cents)}
                     </Text>
@@ -80,4 +80,5 @@ export default PaymentSummary;
 
 const styles = StyleSheet.create({
     statusRow: { justifyContent: "space-between" },
+    failedAmount: { textDecorationLine: "line-through" },
 });

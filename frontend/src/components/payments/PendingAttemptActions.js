@@ -1,12 +1,9 @@
 import { ALREADY_CHARGED_MESSAGE, isClosedUnpaid } from "@cuebrief/domain/payments";
-import { View } from "react-native";
 import { useToast } from "../../context/ToastContext";
 import { useAbandonPayment } from "../../hooks/payments";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { useIsWide } from "../../hooks/useIsWide";
-import { sharedStyles } from "../../theme/sharedStyles";
 import ActionButton from "../common/ActionButton";
-import Caption from "../common/Caption";
 import ConfirmDialog from "../dialogs/ConfirmDialog";
 import OfflineHint from "../feedback/OfflineHint";
 import ButtonRow from "../layout/ButtonRow";
@@ -23,27 +20,23 @@ const PendingAttemptActions = ({ payment, onResume }) => {
 
     return (
         <>
-            <View style={isWide ? sharedStyles.row : sharedStyles.tightStack}>
-                <Caption style={isWide ? sharedStyles.fill : sharedStyles.centeredText}>
-                    A payment is in progress, so editing is paused.
-                </Caption>
-                <ButtonRow>
-                    <ActionButton
-                        compact={!isWide}
-                        mode="outlined"
-                        label="Discard attempt"
-                        needsConnection
-                        onPress={dialog.open}
-                    />
-                    <ActionButton
-                        compact={!isWide}
-                        label="Resume payment"
-                        needsConnection
-                        onPress={onResume}
-                    />
-                </ButtonRow>
-            </View>
-            <OfflineHint action="resume or discard it" />
+            <ButtonRow>
+                <ActionButton
+                    compact={!isWide}
+                    mode="outlined"
+                    label="Discard attempt"
+                    needsConnection
+                    onPress={dialog.open}
+                />
+                <ActionButton
+                    compact={!isWide}
+                    label="Resume payment"
+                    needsConnection
+                    onPress={onResume}
+                />
+            </ButtonRow>
+
+            <OfflineHint action="resume or discard the payment" />
             {dialog.isOpen && (
                 <ConfirmDialog
                     title="Discard this attempt?"

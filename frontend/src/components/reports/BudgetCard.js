@@ -14,7 +14,7 @@ const formatOptionalCents = (cents) => cents > 0 && formatCents(cents);
 
 const BudgetRows = ({ campaign, budget }) => (
     <>
-        <DetailRow label="Ad budget" value={formatCents(budget.budget_cents)} />
+        <DetailRow label="Advertising budget" value={formatCents(budget.budget_cents)} />
         <DetailRow label="Spent" value={formatReportedSpend(budget.spent_cents)} />
         <DetailRow label="Refunded" value={formatOptionalCents(budget.refunded_cents)} />
         <DetailRow
@@ -58,7 +58,10 @@ const BudgetCard = ({ campaign }) => {
                     budget.as_of ? (
                         <ReportedBudget campaign={campaign} budget={budget} />
                     ) : (
-                        <BudgetRows campaign={campaign} budget={budget} />
+                        <>
+                            <BudgetRows campaign={campaign} budget={budget} />
+                            <Caption>Spend appears here once the team reports it.</Caption>
+                        </>
                     )
                 }
             </QueryState>

@@ -2,7 +2,6 @@ import { DESTINATIONS } from "@cuebrief/domain/destinations";
 import { createRequestFormSchema, MAX_REQUEST_LENGTH } from "@cuebrief/domain/schemas/requests";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import { Text } from "react-native-paper";
 import { api } from "../../api/client";
 import { useApiForm } from "../../hooks/useApiForm";
 import FormDialog from "../dialogs/FormDialog";
@@ -38,12 +37,12 @@ const RequestDialog = ({ campaign, kind, onClose }) => {
     return (
         <FormDialog
             title={title}
+            message={message}
             submitLabel="Send request"
             isDestructive={kind === "stop"}
             form={form}
             onClose={onClose}
         >
-            <Text variant="bodyMedium">{message}</Text>
             <TextField
                 form={form}
                 name="text"

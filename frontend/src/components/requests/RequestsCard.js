@@ -1,12 +1,11 @@
+import { hasOpenRequest } from "@cuebrief/domain/nextStep";
 import { LIVE_STATUSES } from "@cuebrief/domain/statuses";
 import { Fragment, useState } from "react";
 import { Divider } from "react-native-paper";
 import { useSession } from "../../context/SessionContext";
-import { useReplacementLink, useRequests } from "../../hooks/requests";
-import LinkRow from "../campaigns/LinkRow";
+import { useRequests } from "../../hooks/requests";
 import ActionButton from "../common/ActionButton";
 import Caption from "../common/Caption";
-import Notice from "../feedback/Notice";
 import OfflineHint from "../feedback/OfflineHint";
 import QueryState from "../feedback/QueryState";
 import ShowMoreButton from "../feedback/ShowMoreButton";
@@ -15,18 +14,6 @@ import SectionCard from "../layout/SectionCard";
 import DecisionDialog from "./DecisionDialog";
 import RequestDialog from "./RequestDialog";
 import RequestItem from "./RequestItem";
-
-const ReplacementLink = ({ url }) => (
-    <>
-        <Notice
-            tone="success"
-            icon="swap-horizontal"
-            title="The link was replaced"
-            message="Ads use the link below, not the one in the brief."
-        />
-        <LinkRow label="Link now in use" url={url} />
-    </>
-);
 
 const RequestButtons = ({ requests = [], onPress }) => (
     <>
@@ -42,7 +29,7 @@ const RequestButtons = ({ requests = [], onPress }) => (
                 needsConnection
                 onPress={() => onPress("change")}
             />
-            {!requests.some(({ kind, status }) => kind === "stop" && status === "open") && (
+            {!hasOpenRequest(requests, "stop") && (
                 <ActionButton
                     mode="outlined"
                     label="Ask to stop"
@@ -60,23 +47,21 @@ const RequestButtons = ({ requests = [], onPress }) => (
 const RequestsCard = ({ campaign }) => {
     const { isStaff } = useSession();
     const requests = useRequests(campaign);
-    const replacementLink = useReplacementLink(campaign);
     // Held here, so that a dialog keeps its text when a poll removes the button that opened it.
     const [newRequestKind, setNewRequestKind] = useState(null);
     const [decision, setDecision] = useState(null);
 
-    const canAsk = !isStaff && LIVE_STATUSES.includes(campaign.status);
+    const canRequest = !isStaff && LIVE_STATUSES.includes(campaign.status);
     const hasContent = requests.data ? requests.data.length > 0 : requests.isError;
-    if (!canAsk && !hasContent && !newRequestKind) return null;
+    if (!canRequest && !hasContent && !newRequestKind) return null;
 
     return (
         <SectionCard title="Requests">
-            {replacementLink && <ReplacementLink url={replacementLink} />}
             <QueryState query={requests} isInline>
                 {(rows) =>
                     rows.map((request, index) => (
                         <Fragment key={request.id}>
-                            {(index > 0 || replacementLink) && <Divider />}
+                            {index > 0 && <Divider />}
                             <RequestItem
                                 request={request}
                                 onDecide={isStaff ? setDecision : undefined}
@@ -86,7 +71,7 @@ const RequestsCard = ({ campaign }) => {
                 }
             </QueryState>
             <ShowMoreButton query={requests} />
-            {canAsk && <RequestButtons requests={requests.data} onPress={setNewRequestKind} />}
+            {canRequest && <RequestButtons requests={requests.data} onPress={setNewRequestKind} />}
             {newRequestKind && (
                 <RequestDialog
                     campaign={campaign}
