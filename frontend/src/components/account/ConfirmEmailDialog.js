@@ -1,7 +1,6 @@
 import { emailConfirmationSchema } from "@cuebrief/domain/schemas/auth";
 import { useState } from "react";
 import { View } from "react-native";
-import { Text } from "react-native-paper";
 import { api } from "../../api/client";
 import { useAccountForm, useEmailChangeForm, useResendConfirmationCode } from "../../hooks/account";
 import CodeField from "../auth/CodeField";
@@ -45,12 +44,12 @@ const ConfirmEmailDialog = ({ email, onClose }) => {
     return (
         <FormDialog
             title="Confirm your email"
+            message={`We sent a code to ${email}.`}
             submitLabel="Confirm"
             cancelLabel="Later"
             form={form}
             onClose={onClose}
         >
-            <Text variant="bodyMedium">We sent a code to {email}.</Text>
             <CodeField form={form} onSubmitEditing={form.submit} />
             <View>
                 <ResendCodeButton mutation={resend} />

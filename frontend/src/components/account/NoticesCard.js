@@ -2,7 +2,7 @@ import { Platform, StyleSheet } from "react-native";
 import { Switch } from "react-native-paper";
 import { useSetNotices } from "../../hooks/account";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { spacing } from "../../theme/tokens";
+import { sizes, spacing } from "../../theme/tokens";
 import Caption from "../common/Caption";
 import ErrorNotice from "../feedback/ErrorNotice";
 import ListRow from "../layout/ListRow";
@@ -54,5 +54,8 @@ export default NoticesCard;
 
 const styles = StyleSheet.create({
     // Phones draw the platform's own switch. The web's default is only 20 px high.
-    switch: Platform.select({ web: { height: spacing.lg }, default: {} }),
+    switch: Platform.select({
+        web: { height: 28, minHeight: sizes.touchTarget, justifyContent: "center" },
+        default: {},
+    }),
 });

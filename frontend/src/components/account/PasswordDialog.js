@@ -1,5 +1,4 @@
 import { passwordChangeSchema } from "@cuebrief/domain/schemas/auth";
-import { Text } from "react-native-paper";
 import { api } from "../../api/client";
 import { useSessionAfterPasswordChange } from "../../hooks/account";
 import { useApiForm } from "../../hooks/useApiForm";
@@ -16,8 +15,12 @@ const PasswordDialog = ({ onClose }) => {
     });
 
     return (
-        <FormDialog title="Change password" form={form} onClose={onClose}>
-            <Text variant="bodyMedium">This signs you out on your other devices.</Text>
+        <FormDialog
+            title="Change password"
+            message="This signs you out on your other devices."
+            form={form}
+            onClose={onClose}
+        >
             <PasswordField form={form} name="current_password" label="Current password" autoFocus />
             <PasswordField form={form} isNew label="New password" onSubmitEditing={form.submit} />
         </FormDialog>

@@ -53,6 +53,8 @@ const styles = StyleSheet.create({
         justifyContent: "center",
         overflow: "hidden",
         borderRadius: radii.md,
+        borderWidth: 1,
+        borderColor: colors.border,
         backgroundColor: colors.surfaceMuted,
     },
 });

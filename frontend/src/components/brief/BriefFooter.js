@@ -20,7 +20,7 @@ const LiveTotal = ({ form, packages, savedTotalCents, showsPackageName }) => {
     if (!adPackage) return <Caption>No package chosen yet</Caption>;
 
     const { total_cents } = calculatePrice(adPackage.ad_budget_cents);
-    const label = showsPackageName ? `Total · ${adPackage.name}` : "Total with fee";
+    const label = showsPackageName ? `${adPackage.name} package` : "Total with fee";
     const isChanged = savedTotalCents !== undefined && savedTotalCents !== total_cents;
     return (
         <>

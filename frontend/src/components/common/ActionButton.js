@@ -29,7 +29,7 @@ const ActionButton = ({
             disabled={disabled || isBusy || (needsConnection && !isOnline)}
             theme={isDestructive ? DESTRUCTIVE_THEME : undefined}
             onPress={() => onPress()}
-            style={[styles.button, style]}
+            style={[styles.button, mode !== "text" && styles.bordered, style]}
             contentStyle={styles.content}
             {...buttonProps}
         >
@@ -42,5 +42,7 @@ export default ActionButton;
 
 const styles = StyleSheet.create({
     button: { maxWidth: "100%", borderRadius: radii.md },
+    // Paper gives only outlined buttons a border, which makes them taller than filled ones.
+    bordered: { borderWidth: 1 },
     content: { minHeight: sizes.touchTarget },
 });

@@ -16,7 +16,7 @@ import SectionCard from "../layout/SectionCard";
 const BAR_HEIGHT = 36;
 const CHART_PADDING = 52;
 // Leaves room for the value beside the longest bar.
-const LABEL_ROOM_FACTOR = 1.4;
+const AXIS_PADDING_FACTOR = 1.4;
 
 const buildRow = ({ goal, destination, spent_cents, result_count }) => ({
     destination,
@@ -27,10 +27,10 @@ const buildRow = ({ goal, destination, spent_cents, result_count }) => ({
 
 /** Compares destinations by cost per result, one goal at a time. */
 const ResultCostCard = ({ resultCosts }) => {
-    const [chosenGoal, setChosenGoal] = useState();
+    const [selectedGoal, setSelectedGoal] = useState();
     const listCosts = (goalId) => resultCosts.filter(({ goal }) => goal === goalId);
     const goals = GOAL_IDS.filter((goalId) => listCosts(goalId).length > 0);
-    const goal = goals.includes(chosenGoal) ? chosenGoal : goals[0];
+    const goal = goals.includes(selectedGoal) ? selectedGoal : goals[0];
     if (!goal) return null;
     const title = getCostLabel(RESULT_FIGURE_IDS[goal]);
     const rows = listCosts(goal).map(buildRow);
@@ -43,7 +43,7 @@ const ResultCostCard = ({ resultCosts }) => {
                     label="Goal"
                     options={goals.map((value) => ({ value, label: GOAL_LABELS[value] }))}
                     value={goal}
-                    onChange={setChosenGoal}
+                    onChange={setSelectedGoal}
                 />
             )}
             {rows.length > 1 && (
@@ -54,7 +54,7 @@ const ResultCostCard = ({ resultCosts }) => {
                     data={rows}
                     xKey="label"
                     yKey="costCents"
-                    yDomain={[0, rows.at(-1).costCents * LABEL_ROOM_FACTOR]}
+                    yDomain={[0, rows.at(-1).costCents * AXIS_PADDING_FACTOR]}
                     showValuesOnTopOfBars
                     showXAxisLabels={false}
                     showHorizontalGridLines={false}

@@ -6,9 +6,9 @@ import SectionCard from "../layout/SectionCard";
 
 /** Offers the measures that `rows` have, and renders `children(measure)`. Hidden if they have none. */
 const BreakdownCard = ({ dimension, rows, goal, action, children }) => {
-    const [chosenMeasure, setChosenMeasure] = useState();
+    const [selectedMeasure, setSelectedMeasure] = useState();
     const measures = listBreakdownMeasures(rows, goal);
-    const measure = measures.includes(chosenMeasure) ? chosenMeasure : measures[0];
+    const measure = measures.includes(selectedMeasure) ? selectedMeasure : measures[0];
     if (!measure) return null;
 
     return (
@@ -19,7 +19,7 @@ const BreakdownCard = ({ dimension, rows, goal, action, children }) => {
                     label={`Figure to show by ${dimension}`}
                     options={measures.map((value) => ({ value, label: getMeasureLabel(value) }))}
                     value={measure}
-                    onChange={setChosenMeasure}
+                    onChange={setSelectedMeasure}
                 />
             )}
             {children(measure)}

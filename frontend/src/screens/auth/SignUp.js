@@ -30,8 +30,15 @@ const SignUp = ({ navigation }) => {
                 name="display_name"
                 label="Your name (optional)"
                 autoComplete="name"
+                autoCapitalize="words"
+                enterKeyHint="next"
+                onSubmitEditing={() => form.setFocus("email")}
             />
-            <EmailField form={form} />
+            <EmailField
+                form={form}
+                enterKeyHint="next"
+                onSubmitEditing={() => form.setFocus("password")}
+            />
             <PasswordField form={form} isNew enterKeyHint="go" onSubmitEditing={form.submit} />
             <ErrorNotice error={form.error} />
             <ActionButton label="Sign up" isBusy={form.isSaving} onPress={form.submit} />
