@@ -1,3 +1,4 @@
+import { COUNTRY_CODES, getCountryName } from "@cuebrief/domain/countries";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
 import { launchImageLibraryAsync } from "expo-image-picker";
@@ -63,6 +64,28 @@ test("Paste tidies the copied link and selects its destination", async () => {
 
     expect(await screen.findByText("https://youtu.be/a1")).toBeVisible();
     expect(screen.getByRole("radio", { name: "YouTube" })).toBeChecked();
+});
+
+describe("with 29 countries selected", () => {
+    const countries = COUNTRY_CODES.slice(-29);
+
+    beforeEach(async () => {
+        await openForm(EDIT_PATH, { "GET /campaigns/campaign-1": { ...CAMPAIGN, countries } });
+        await pressControl("Next");
+        await screen.findByText("29 countries");
+    });
+
+    test("the overflow chip opens a list that starts with the selection", async () => {
+        await pressControl("Show 21 more");
+
+        expect(screen.getAllByRole("checkbox")[0]).toHaveAccessibleName(
+            getCountryName(countries[0]),
+        );
+    });
+
+    test("a preset that would exceed the limit is not offered", () => {
+        expect(screen.queryByRole("button", { name: "Add Western Europe" })).toBeNull();
+    });
 });
 
 test("Use https repairs an http link", async () => {
