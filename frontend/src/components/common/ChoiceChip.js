@@ -30,10 +30,11 @@ export default ChoiceChip;
 
 const styles = StyleSheet.create({
     chip: {
+        minWidth: sizes.touchTarget,
         maxWidth: "100%",
         minHeight: sizes.touchTarget,
         justifyContent: "center",
-        paddingHorizontal: spacing.md,
+        paddingHorizontal: spacing.sm + spacing.xs,
         borderRadius: radii.round,
         borderWidth: 1,
         borderColor: colors.border,
