@@ -1,9 +1,9 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import * as WebBrowser from "expo-web-browser";
 import { Refusal } from "./support/mockApi";
 import { PENDING_PAYMENT } from "./support/payments";
 import { ARTIST, CAMPAIGN } from "./support/records";
-import { pressControl, renderApp } from "./support/renderApp";
+import { advanceTime, pressControl, renderApp } from "./support/renderApp";
 
 jest.mock("expo-web-browser");
 
@@ -31,8 +31,6 @@ test("the content link opens in the in-app browser", async () => {
         expect.anything(),
     );
 });
-
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 const renderDetail = (overrides) =>
     renderApp({

@@ -1,3 +1,4 @@
+import { ALREADY_CHARGED_MESSAGE } from "@cuebrief/domain/payments";
 import * as Stripe from "@stripe/stripe-react-native";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
@@ -52,6 +53,17 @@ test("Checkout for a paid campaign offers no payment", async () => {
     await renderCheckout({ "GET /campaigns/campaign-1": { ...CAMPAIGN, status: "paid" } });
 
     expect(await screen.findByText("This campaign is paid")).toBeVisible();
+    expect(screen.queryByText("Pay $230.00")).toBeNull();
+});
+
+test("Checkout stops offering Pay once the server reports an earlier charge", async () => {
+    await renderCheckout({
+        "POST /campaigns/campaign-1/pay": new Refusal(409, ALREADY_CHARGED_MESSAGE),
+    });
+
+    await pressControl("Pay $230.00");
+
+    expect(await screen.findByText(/^Payment processing/)).toBeVisible();
     expect(screen.queryByText("Pay $230.00")).toBeNull();
 });
 

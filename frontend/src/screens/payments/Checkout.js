@@ -1,3 +1,4 @@
+import { ALREADY_CHARGED_MESSAGE } from "@cuebrief/domain/payments";
 import { isAwaitingPayment } from "@cuebrief/domain/statuses";
 import { Suspense, use } from "react";
 import QueryScreen from "../../components/layout/QueryScreen";
@@ -17,12 +18,14 @@ const Checkout = ({ navigation, route }) => {
         if (navigation.isFocused()) navigation.popTo("CampaignDetail", { id });
     };
     const { phase, attempt, ...checkout } = useCheckout({ onPaid: returnToDetail });
-    const campaignQuery = useCampaign(id, { isPolling: phase === "processing" });
+    const isProcessing =
+        phase === "processing" || checkout.notice?.message === ALREADY_CHARGED_MESSAGE;
+    const campaignQuery = useCampaign(id, { isPolling: isProcessing });
     const business = useBusinessDetails();
     const PaymentSheet = use(PaymentSheetContext);
 
     const isPayable = (campaign) =>
-        isAwaitingPayment(campaign) && phase !== "confirming" && phase !== "processing";
+        isAwaitingPayment(campaign) && phase !== "confirming" && !isProcessing;
 
     const renderContent = (campaign) => {
         if (isPayable(campaign)) return <CheckoutReview campaign={campaign} />;
