@@ -9,6 +9,7 @@ import {
     readData,
 } from "./support/factories.js";
 import { test } from "./support/fixtures.js";
+import { fetchTimeline } from "./support/timeline.js";
 
 const requestSelection = (artist, campaign, images) =>
     artist.put(`/campaigns/${campaign.id}/artwork`, { artwork_ids: images.map(({ id }) => id) });
@@ -102,7 +103,7 @@ describe("a paid campaign", () => {
 
         await requestRemoval(artist, campaign, await uploadArtwork(artist, campaign));
 
-        const events = await readData(artist.get(`/campaigns/${campaign.id}/timeline`));
+        const events = await fetchTimeline(artist, campaign);
         expect(events.slice(-2).map(({ text }) => text)).toEqual([
             "Added an image to the artwork.",
             "Removed an image that was added after payment.",

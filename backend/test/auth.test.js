@@ -2,13 +2,12 @@ import { describe, expect } from "vitest";
 import { hashPassword } from "../services/passwords.js";
 import {
     isSignedIn,
-    listTablesContaining,
     NEW_PASSWORD,
     requestSignIn,
     sendConcurrently,
-    sendDuringTransaction,
     signUpArtist,
 } from "./support/accounts.js";
+import { listTablesContaining, sendDuringTransaction } from "./support/database.js";
 import { createArtist, createClient, PASSWORD, readData } from "./support/factories.js";
 import { test } from "./support/fixtures.js";
 

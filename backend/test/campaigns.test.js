@@ -8,6 +8,7 @@ import {
     readData,
 } from "./support/factories.js";
 import { test } from "./support/fixtures.js";
+import { fetchTimeline } from "./support/timeline.js";
 
 const listTitles = async (client, queryString = "") => {
     const cards = await readData(client.get(`/campaigns?${queryString}`));
@@ -223,7 +224,7 @@ describe("cancelling a campaign", () => {
         );
 
         expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
-        expect(await readData(artist.get(`/campaigns/${id}/timeline`))).toMatchObject([
+        expect(await fetchTimeline(artist, { id })).toMatchObject([
             { from_status: "awaiting_payment", to_status: "cancelled" },
         ]);
     });

@@ -1,12 +1,8 @@
 import { describe, expect } from "vitest";
 import { deleteAccount } from "../services/deletions.js";
 import { startAttempt } from "../services/payments/attempts.js";
-import {
-    completeDeletion,
-    isSignedIn,
-    requestDeletion,
-    sendDuringTransaction,
-} from "./support/accounts.js";
+import { completeDeletion, isSignedIn, requestDeletion } from "./support/accounts.js";
+import { sendDuringTransaction } from "./support/database.js";
 import {
     collectMail,
     createArtist,

@@ -4,12 +4,12 @@ import {
     completeDeletion,
     fetchResetCode,
     isSignedIn,
-    listTablesContaining,
     requestDeletion,
     requestSignIn,
     signUpArtist,
 } from "./support/accounts.js";
 import { uploadArtwork } from "./support/artwork.js";
+import { listTablesContaining } from "./support/database.js";
 import {
     createArtist,
     createCampaign,

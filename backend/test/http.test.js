@@ -1,4 +1,4 @@
-import { expect } from "vitest";
+import { expect, onTestFinished } from "vitest";
 import { test } from "./support/fixtures.js";
 
 test("malformed JSON answers 400 in the envelope", async ({ artist }) => {
@@ -20,7 +20,8 @@ test("an unknown API path answers 404 in the envelope", async ({ guest }) => {
 });
 
 test("an unexpected error answers 500 without its details", async ({ server, guest }) => {
-    await server.db.raw("drop table business_details");
+    await server.db.schema.renameTable("business_details", "renamed");
+    onTestFinished(() => server.db.schema.renameTable("renamed", "business_details"));
 
     const { status, body } = await guest.get("/business");
 

@@ -4,12 +4,12 @@ import {
     buildWrongCode,
     fetchResetCode,
     isSignedIn,
-    listTablesContaining,
     NEW_PASSWORD,
     requestSignIn,
     sendConcurrently,
     submitResetCode,
 } from "./support/accounts.js";
+import { listTablesContaining } from "./support/database.js";
 import {
     collectMail,
     createArtist,

@@ -101,10 +101,10 @@ describe("Pay", () => {
     }) => {
         const { processor } = server.context;
         const { createIntent } = processor;
-        processor.createIntent = async (...args) => {
+        vi.spyOn(processor, "createIntent").mockImplementation(async (...args) => {
             await artist.post(`/campaigns/${campaign.id}/cancel`);
             return createIntent(...args);
-        };
+        });
 
         await requestPayment(artist, campaign).expect(409);
 

@@ -12,8 +12,8 @@ import {
     chargeWithoutDelivery,
     copyEvent,
     findLatestEvent,
-    listTimelineTexts,
 } from "./support/payments.js";
+import { fetchTimelineTexts } from "./support/timeline.js";
 
 const expectUnpaid = async (artist, campaign) =>
     expect(await fetchCampaign(artist, campaign)).toMatchObject({ status: "awaiting_payment" });
@@ -73,7 +73,9 @@ describe("the webhook", () => {
         );
 
         expect(statuses).toEqual([200, 200, 200]);
-        expect(await listTimelineTexts(artist, campaign)).toEqual(["Payment of $230.00 received."]);
+        expect(await fetchTimelineTexts(artist, campaign)).toEqual([
+            "Payment of $230.00 received.",
+        ]);
         expect(await collectMail(server, artist.user.email)).toHaveLength(1);
     });
 });

@@ -1,4 +1,5 @@
 // The model is the processor's ledger: after any sequence of steps, our records must equal it.
+
 import fc from "fast-check";
 import { expect } from "vitest";
 import { findCampaign } from "../models/campaigns.js";
@@ -6,6 +7,7 @@ import { sweepPayments } from "../services/payments/sweep.js";
 import { createArtist, createCampaign, fetchCampaign, readData } from "./support/factories.js";
 import { test } from "./support/fixtures.js";
 import { runStep, stepArbitrary } from "./support/paymentSimulation.js";
+import { fetchTimeline } from "./support/timeline.js";
 
 const RUN_COUNT = Number(process.env.PAYMENT_MODEL_RUNS ?? 40);
 const SEED = Number(process.env.PAYMENT_MODEL_SEED ?? 1);
@@ -66,7 +68,7 @@ const expectRecordsToEqualProcessor = async ({ server, artist, campaign, isCance
 
     const [charge] = listIntents(server, "succeeded");
     const expectedTransitions = [charge && "paid", isCancelled && "cancelled"].filter(Boolean);
-    const timeline = await readData(artist.get(`/campaigns/${campaign.id}/timeline?limit=100`));
+    const timeline = await fetchTimeline(artist, campaign);
     expect(timeline.map((event) => event.to_status).filter(Boolean)).toEqual(expectedTransitions);
     expect(await fetchCampaign(artist, campaign)).toMatchObject({
         status: expectedTransitions[0] ?? "awaiting_payment",

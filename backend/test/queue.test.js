@@ -8,7 +8,8 @@ import {
     readData,
 } from "./support/factories.js";
 import { test } from "./support/fixtures.js";
-import { assignCampaign, backdateStatus, fetchTimeline, listQueueTitles } from "./support/queue.js";
+import { assignCampaign, backdateStatus, listQueueTitles } from "./support/queue.js";
+import { fetchTimeline } from "./support/timeline.js";
 
 const QUEUE_STATUSES = [
     "paid",

@@ -1,4 +1,4 @@
-import { test as baseTest, describe, expect } from "vitest";
+import { describe, expect } from "vitest";
 import { LOOPBACK } from "../../dev/fakeServices.js";
 import { createApp } from "../app.js";
 import { createContext } from "../config/context.js";
@@ -7,18 +7,18 @@ import { startHttpServer } from "../httpServer.js";
 import { deleteExpiredRecords } from "../jobs/cleanup.js";
 import {
     fetchResetCode,
-    listTablesContaining,
     NEW_PASSWORD,
     requestSignIn,
     sendConcurrently,
     signUpArtist,
     submitResetCode,
 } from "./support/accounts.js";
+import { listTablesContaining } from "./support/database.js";
 import { PASSWORD } from "./support/factories.js";
-import { createServerFixtures } from "./support/serverFixtures.js";
+import { createServerTest } from "./support/fixtures.js";
 
 // Trusting one proxy lets a test state its client's IP address in X-Forwarded-For.
-const test = baseTest.extend(createServerFixtures({ environment: { TRUST_PROXY: 1 } }));
+const test = createServerTest({ environment: { TRUST_PROXY: 1 } });
 
 const sendFromOtherIp = (request) => request.set("X-Forwarded-For", "192.0.2.1");
 

@@ -1,4 +1,4 @@
-import { describe, expect } from "vitest";
+import { describe, expect, vi } from "vitest";
 import { fetchCampaign, readData, requestTransition } from "./support/factories.js";
 import { test } from "./support/paymentFixtures.js";
 import {
@@ -6,8 +6,8 @@ import {
     copyEvent,
     fetchPayment,
     findLatestEvent,
-    listTimelineTexts,
 } from "./support/payments.js";
+import { fetchTimelineTexts } from "./support/timeline.js";
 
 const rejectCampaign = async (staff, campaign) => {
     await requestTransition(staff, campaign, "in_review");
@@ -20,7 +20,7 @@ describe("a refund", () => {
 
         const { refunds } = await fetchPayment(artist, payment);
         expect(refunds).toMatchObject([{ amount_cents: 5_000, status: "succeeded" }]);
-        expect(await listTimelineTexts(artist, campaign)).toEqual([
+        expect(await fetchTimelineTexts(artist, campaign)).toEqual([
             "Payment of $230.00 received.",
             expect.stringContaining("A refund of $50.00 was sent"),
         ]);
@@ -44,7 +44,7 @@ describe("a refund", () => {
         expect(await fetchPayment(artist, payment)).toMatchObject({
             refunds: [{ status: "succeeded" }],
         });
-        expect(await listTimelineTexts(artist, campaign)).toHaveLength(2);
+        expect(await fetchTimelineTexts(artist, campaign)).toHaveLength(2);
     });
 
     test("that fails restores the payment, and says so", async ({
@@ -62,7 +62,7 @@ describe("a refund", () => {
             refunded_cents: 0,
             refunds: [{ status: "failed" }],
         });
-        expect(await listTimelineTexts(artist, campaign)).toContainEqual(
+        expect(await fetchTimelineTexts(artist, campaign)).toContainEqual(
             expect.stringContaining("didn't reach the card"),
         );
     });
@@ -90,12 +90,11 @@ describe("a refund", () => {
     }) => {
         const { processor } = server.context;
         const { fetchSnapshot } = processor;
-        processor.fetchSnapshot = async (intentId) => {
-            processor.fetchSnapshot = fetchSnapshot;
+        vi.spyOn(processor, "fetchSnapshot").mockImplementationOnce(async (intentId) => {
             const staleSnapshot = await fetchSnapshot(intentId);
             await server.stripe.createRefund(intentId, 2_000);
             return staleSnapshot;
-        };
+        });
         server.stripe.controls.isDelivering = false;
         await server.stripe.createRefund(payment.provider_intent_id, 1_000);
         server.stripe.controls.isDelivering = true;
@@ -124,7 +123,7 @@ describe("a rejected campaign", () => {
     test("gets a timeline note about its refund", async ({ artist, staff, campaign, payment }) => {
         await rejectCampaign(staff, { id: payment.campaign_id });
 
-        expect(await listTimelineTexts(artist, campaign)).toContainEqual(
+        expect(await fetchTimelineTexts(artist, campaign)).toContainEqual(
             expect.stringContaining("A refund of $230.00 is owed"),
         );
     });
@@ -181,7 +180,7 @@ describe("a dispute", () => {
             status: "succeeded",
             disputes: [{ status: "open", amount_cents: 23_000 }],
         });
-        expect(await listTimelineTexts(artist, campaign)).toContainEqual(
+        expect(await fetchTimelineTexts(artist, campaign)).toContainEqual(
             expect.stringContaining("opened a dispute"),
         );
     });

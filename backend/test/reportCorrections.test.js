@@ -8,11 +8,11 @@ import {
     createPublishedReport,
     fetchBudget,
     fetchReport,
-    fetchTimelineNotes,
     insertImportedReport,
     requestPublish,
     WEEK_2,
 } from "./support/reports.js";
+import { fetchTimelineTexts } from "./support/timeline.js";
 
 const CORRECTION = { spend_cents: 5_500, correction_note: "Google credited invalid views." };
 
@@ -57,7 +57,7 @@ test("a repeated correction is noted on the timeline once", async ({ artist, sta
     await readData(requestCorrection(staff, report, CORRECTION));
     await readData(requestCorrection(staff, report, CORRECTION));
 
-    expect(await fetchTimelineNotes(artist, report.campaign)).toEqual([
+    expect(await fetchTimelineTexts(artist, report.campaign, "note")).toEqual([
         expect.stringContaining("Report published"),
         "Report corrected: “Week 1”. Google credited invalid views.",
     ]);

@@ -16,12 +16,12 @@ import {
     fetchBudget,
     fetchReport,
     fetchReports,
-    fetchTimelineNotes,
     insertImportedReport,
     MID_RUN,
     requestPublish,
     WEEK_2,
 } from "./support/reports.js";
+import { fetchTimelineTexts } from "./support/timeline.js";
 
 const test = baseTest.extend(activeCampaignFixture);
 
@@ -54,7 +54,7 @@ describe("publishing one report", () => {
 
         const mails = await collectMail(server, artist.user.email);
         expect(mails.filter(({ subject }) => subject.includes("report"))).toHaveLength(1);
-        expect(await fetchTimelineNotes(artist, campaign)).toEqual([
+        expect(await fetchTimelineTexts(artist, campaign, "note")).toEqual([
             "Report published: “Week 1” (Mar 1, 2026 – Mar 7, 2026).",
         ]);
     });

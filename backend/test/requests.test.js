@@ -12,12 +12,12 @@ import {
     assignCampaign,
     decideRequest,
     fetchRequests,
-    fetchTimeline,
     NEW_LINK,
     requestChange,
     requestStop,
 } from "./support/queue.js";
 import { activeCampaignFixture } from "./support/reports.js";
+import { fetchTimeline } from "./support/timeline.js";
 
 const test = baseTest.extend(activeCampaignFixture);
 

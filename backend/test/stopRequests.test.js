@@ -6,14 +6,9 @@ import {
     readData,
 } from "./support/factories.js";
 import { test } from "./support/fixtures.js";
-import {
-    decideRequest,
-    fetchRequests,
-    fetchTimeline,
-    refundCampaign,
-    requestStop,
-} from "./support/queue.js";
+import { decideRequest, fetchRequests, refundCampaign, requestStop } from "./support/queue.js";
 import { createPublishedReport } from "./support/reports.js";
+import { fetchTimeline } from "./support/timeline.js";
 
 const createStopRequest = async (actors, status) => {
     const campaign = await createCampaignInStatus(actors, status);

@@ -1,13 +1,8 @@
 import { describe, expect } from "vitest";
 import { listActiveAdmins } from "../models/users.js";
 import { setAdminFlag } from "../services/team.js";
-import {
-    fetchResetCode,
-    isSignedIn,
-    requestSignIn,
-    sendDuringTransaction,
-    submitResetCode,
-} from "./support/accounts.js";
+import { fetchResetCode, isSignedIn, requestSignIn, submitResetCode } from "./support/accounts.js";
+import { sendDuringTransaction } from "./support/database.js";
 import { createCampaign, createStaff } from "./support/factories.js";
 import { test } from "./support/fixtures.js";
 

@@ -9,7 +9,8 @@ import {
     requestTransition,
 } from "./support/factories.js";
 import { test } from "./support/fixtures.js";
-import { fetchTimeline, refundCampaign } from "./support/queue.js";
+import { refundCampaign } from "./support/queue.js";
+import { fetchTimeline } from "./support/timeline.js";
 
 const finishWithRefund = (staff, campaign, refund_due_cents, to_status = "completed") =>
     staff.post(`/staff/campaigns/${campaign.id}/transition`, {

@@ -1,5 +1,5 @@
 import { test as baseTest, expect } from "@playwright/test";
-import { createServerFixtures } from "../../backend/test/support/serverFixtures.js";
+import { CLIENT_FIXTURES, createServerFixture } from "../../backend/test/support/serverFixtures.js";
 import { DEV_WEB_DIRECTORY } from "../../dev/expo.js";
 import { buildSignedInState } from "./storage.js";
 
@@ -18,7 +18,8 @@ const isConsoleProblem = (message) =>
     !EXPECTED_LOG_PREFIXES.some((prefix) => message.text().startsWith(prefix));
 
 export const test = baseTest.extend({
-    ...createServerFixtures({ webDirectory: DEV_WEB_DIRECTORY }),
+    server: createServerFixture({ webDirectory: DEV_WEB_DIRECTORY }),
+    ...CLIENT_FIXTURES,
 
     /**
      * `openApp(client, path, contextOptions)` opens a page on a new device, signed in as `client`

@@ -47,40 +47,6 @@ export const sendConcurrently = async (count, sendRequest) => {
     return responses.map(({ status }) => status).sort();
 };
 
-/** Returns the names of the tables, the job queue's included, in which a row contains `text`. */
-export const listTablesContaining = async ({ db }, text) => {
-    const tables = await db("pg_tables")
-        .whereIn("schemaname", ["public", "graphile_worker"])
-        .orderBy("tablename");
-    const tableNames = [];
-    for (const { schemaname, tablename } of tables) {
-        const rows = await db({ record: `${schemaname}.${tablename}` }).whereRaw(
-            "strpos(lower(record::text), lower(?)) > 0",
-            [text],
-        );
-        if (rows.length > 0) tableNames.push(tablename);
-    }
-    return tableNames;
-};
-
-/**
- * Runs `write(trx)`, sends `request`, and commits once the request waits for a lock that `trx`
- * holds. Returns the response.
- */
-export const sendDuringTransaction = async ({ db }, request, write) => {
-    const conditions = { datname: db.raw("current_database()"), wait_event_type: "Lock" };
-    let responsePromise;
-    await db.transaction(async (trx) => {
-        await write(trx);
-        responsePromise = Promise.resolve(request);
-        let blockedQuery;
-        while (!blockedQuery && !request.response) {
-            blockedQuery = await db("pg_stat_activity").where(conditions).first();
-        }
-    });
-    return responsePromise;
-};
-
 export const requestDeletion = (client) => readData(client.post("/account/deletion-request"));
 
 export const completeDeletion = (staff, { user }) =>

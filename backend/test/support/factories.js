@@ -37,9 +37,8 @@ export const createClient = (server, token) => {
 /** Awaits `request` and returns its envelope's `data`. Throws if the request was refused. */
 export const readData = async (request) => {
     const { ok, status, body } = await request;
-    if (!ok)
-        throw new Error(`${request.method} ${request.url} returned ${status}: ${body.message}`);
-    return body.data;
+    if (ok) return body.data;
+    throw new Error(`${request.method} ${request.url} returned ${status}: ${body.message}`);
 };
 
 /** Inserts a user with a confirmed address. Returns a signed-in client, with `user`. */

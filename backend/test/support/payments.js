@@ -39,16 +39,3 @@ export const chargeAlteredIntent = async (server, artist, campaign, intentChange
 };
 
 export const copyEvent = (event, changes) => ({ ...event, id: `evt_${randomUUID()}`, ...changes });
-
-/** Makes the last write of a charge fail for `payment`. Returns a function that undoes this. */
-export const rejectReceiptInsert = async ({ db }, payment) => {
-    await db.raw(
-        `alter table receipts add constraint injected_fault check (payment_id <> '${payment.id}')`,
-    );
-    return () => db.raw("alter table receipts drop constraint injected_fault");
-};
-
-export const listTimelineTexts = async (client, campaign) => {
-    const events = await readData(client.get(`/campaigns/${campaign.id}/timeline`));
-    return events.map(({ text }) => text);
-};

@@ -18,8 +18,9 @@ export const startProcess = (args, environment) => {
     const waitForOutput = async (pattern) => {
         while (!pattern.test(output)) {
             const result = await Promise.race([once(child.stdout, "data"), exitPromise]);
-            if ("exitCode" in result)
+            if ("exitCode" in result) {
                 throw new Error(`${args} exited before ${pattern}:\n${output}`);
+            }
         }
         return pattern.exec(output);
     };

@@ -44,9 +44,6 @@ export const decideRequest = (staff, request, fields) =>
 export const fetchRequests = (client, campaign) =>
     readData(client.get(`/campaigns/${campaign.id}/requests`));
 
-export const fetchTimeline = (client, campaign) =>
-    readData(client.get(`/campaigns/${campaign.id}/timeline`));
-
 /** Refunds `amountCents` at the processor, or the whole payment if it is undefined. */
 export const refundCampaign = async (server, campaign, amountCents) => {
     const payment = await server.db("payments").where({ campaign_id: campaign.id }).first();

@@ -65,8 +65,3 @@ export const fetchReports = (client, campaign) =>
 
 export const fetchBudget = (client, campaign) =>
     readData(client.get(`/campaigns/${campaign.id}/budget`));
-
-export const fetchTimelineNotes = async (client, campaign) => {
-    const events = await readData(client.get(`/campaigns/${campaign.id}/timeline`));
-    return events.filter(({ kind }) => kind === "note").map(({ text }) => text);
-};

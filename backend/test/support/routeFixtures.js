@@ -1,11 +1,10 @@
-import { test as baseTest } from "vitest";
 import { startSession } from "../../services/sessions.js";
 import { createPng } from "./artwork.js";
 import { createArtist, createClient, createStaff } from "./factories.js";
+import { test as baseTest } from "./fixtures.js";
 import { buildMetaCsv, buildMetaRow } from "./imports.js";
 import { RECORD_FACTORIES } from "./routeRecords.js";
 import { ROUTE_TABLE } from "./routeTable.js";
-import { startTestServer } from "./testServer.js";
 
 const FILES = { image: await createPng(), csv: buildMetaCsv([buildMetaRow("Launch", 10)]) };
 
@@ -23,8 +22,7 @@ export const sendToRoute = (client, route, { id, input, file }) => {
     return route.query ? request.query(`${new URLSearchParams(input)}`) : request.send(input);
 };
 
-const startRouteHarness = async () => {
-    const server = await startTestServer();
+const createRouteHarness = async (server) => {
     await createArtist(server, { email: "known@example.com" });
     const accounts = {
         owner: await createArtist(server),
@@ -48,15 +46,10 @@ const startRouteHarness = async () => {
     return { server, signInAs, createRecordId };
 };
 
-/** One server serves a whole file, because these files have a test for every route. */
+/** One set of accounts serves a whole file, because these files have a test for every route. */
 export const test = baseTest.extend({
     harness: [
-        // biome-ignore lint/correctness/noEmptyPattern: Vitest reads dependencies from this pattern
-        async ({}, provide) => {
-            const harness = await startRouteHarness();
-            await provide(harness);
-            await harness.server.stop();
-        },
+        async ({ fileServer }, provide) => provide(await createRouteHarness(fileServer)),
         { scope: "file" },
     ],
 });
