@@ -1,3 +1,5 @@
+const RETRY_DELAY_SECONDS = 5;
+
 /** A refusal. Its message is sent to the client, so it is worded for the person who reads it. */
 export class HttpError extends Error {
     constructor(status, message, { cause, errors, headers } = {}) {
@@ -24,6 +26,19 @@ export class ValidationError extends HttpError {
     /** `errors` maps each invalid field to its message. */
     constructor(errors) {
         super(422, Object.values(errors)[0], { errors });
+    }
+}
+
+export class FileError extends ValidationError {
+    constructor(message) {
+        super({ file: message });
+    }
+}
+
+/** A temporary failure on the server's side, which the client can retry. */
+export class UnavailableError extends HttpError {
+    constructor(message, cause) {
+        super(503, message, { cause, headers: { "Retry-After": RETRY_DELAY_SECONDS } });
     }
 }
 

@@ -2,7 +2,7 @@ import { pipeline } from "node:stream/promises";
 import { getExportFileName } from "@cuebrief/domain/accounting";
 import { listAccountingEntries, sumAccountingEntries } from "../models/accountingEntries.js";
 import { listPaymentAlerts } from "../models/paymentAlerts.js";
-import { generateAccountingCsv } from "../services/accountingExport.js";
+import { generateAccountingCsv } from "../services/payments/accountingExport.js";
 import { sendData, sendPage } from "./envelope.js";
 
 // @route   GET /api/staff/accounting/totals

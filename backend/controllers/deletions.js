@@ -1,5 +1,4 @@
-import { countDeletionRequests } from "../models/deletionRequests.js";
-import { updateUser } from "../models/users.js";
+import { countDeletionRequests, updateUser } from "../models/users.js";
 import { deleteAccount, listRequestsWithBlockers, markForDeletion } from "../services/deletions.js";
 import { sendData, sendPage } from "./envelope.js";
 

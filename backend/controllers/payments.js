@@ -3,7 +3,7 @@ import { getOwnerScope } from "../middleware/access.js";
 import { findPaymentDetails, listPaymentDetails } from "../models/payments.js";
 import { closeAttempt, startAttempt } from "../services/payments/attempts.js";
 import { applyProcessorEvent } from "../services/payments/events.js";
-import { renderReceipt } from "../services/receiptPdf.js";
+import { renderReceipt } from "../services/payments/receiptPdf.js";
 import { sendFile } from "./download.js";
 import { sendData, sendPage } from "./envelope.js";
 

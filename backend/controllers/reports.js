@@ -1,8 +1,7 @@
 import { buildReportFileName } from "@cuebrief/domain/reportText";
 import { findBusinessDetails } from "../models/businessDetails.js";
 import { findReport, listCampaignReports, listDraftReports } from "../models/reports.js";
-import { getBudgetSummary } from "../services/budget.js";
-import { annotateReports } from "../services/reports/counting.js";
+import { annotateReports, getBudgetSummary } from "../services/reports/counting.js";
 import {
     discardDraftReport,
     reviseReport,

@@ -1,6 +1,6 @@
 import { listInvitations } from "../models/invitations.js";
 import { listStaff, updateUser } from "../models/users.js";
-import { inviteColleague, revokeInvitations } from "../services/invitations.js";
+import { cancelInvitation, inviteColleague } from "../services/invitations.js";
 import { deactivateStaff, setAdminFlag } from "../services/team.js";
 import { sendCreated, sendData, sendPage } from "./envelope.js";
 
@@ -49,6 +49,6 @@ export const resendInvitation = async (req, res) => {
 // @route   DELETE /api/admin/invitations/:id
 // @access  Admin
 export const deleteInvitation = async (req, res) => {
-    await req.app.locals.db.transaction((trx) => revokeInvitations(trx, { id: req.invitation.id }));
+    await cancelInvitation(req.app.locals, req.invitation.id);
     sendData(res);
 };

@@ -1,6 +1,6 @@
 import { listTimelineEvents } from "../models/timelineEvents.js";
 import { applyStaffTransition, correctRefundDue } from "../services/staffTransitions.js";
-import { addTimelineNote } from "../services/timeline.js";
+import { saveStaffNote } from "../services/timeline.js";
 import { sendCreated, sendData, sendPage } from "./envelope.js";
 
 // @route   GET /api/campaigns/:id/timeline
@@ -26,8 +26,6 @@ export const editRefundDue = async (req, res) => {
 // @route   POST /api/staff/campaigns/:id/notes
 // @access  Staff
 export const createTimelineNote = async (req, res) => {
-    const note = await req.app.locals.db.transaction((trx) =>
-        addTimelineNote(trx, req.campaign.id, { text: req.body.text, authorId: req.user.id }),
-    );
-    sendCreated(res, note);
+    const { app, campaign, user, body } = req;
+    sendCreated(res, await saveStaffNote(app.locals, campaign.id, user.id, body));
 };

@@ -50,6 +50,13 @@ export const sendStatusNotice = (context, { campaignId, outcome, note, refundTex
     });
 };
 
+export const sendRefundNotice = (context, { campaignId, hasFailed, text }) =>
+    notifyOwner(context, campaignId, {
+        headline: hasFailed ? "Refund failed" : "Refund sent",
+        paragraphs: [text],
+        isEssential: true,
+    });
+
 export const sendRefundChangeNotice = (context, { campaignId, note, refundText }) =>
     notifyOwner(context, campaignId, {
         headline: "Refund changed",
@@ -71,14 +78,14 @@ export const sendDecisionNotice = async (context, { requestId }) => {
     });
 };
 
-export const sendRequestNotice = async (context, { requestId, staffId }) => {
+export const sendRequestNotice = async (context, { requestId, userId }) => {
     const request = await findRequest(context.db, requestId);
     if (request?.status !== "open") return;
     const { id, title, reference, owner_name } = await findQueueEntry(
         context.db,
         request.campaign_id,
     );
-    await sendNotice(context, staffId, {
+    await sendNotice(context, userId, {
         subject: `${REQUEST_KIND_LABELS[request.kind]}: ${title} (${reference})`,
         paragraphs: [`${owner_name} asks:\n${request.text}`],
         link: { label: "Accept or decline", path: buildScreenPath("StaffCampaign", id) },

@@ -1,9 +1,9 @@
 import { buildScreenPath } from "@cuebrief/domain/screenPaths";
 import { lockCampaign } from "../models/campaigns.js";
 import { closeBurst, findConversation } from "../models/conversations.js";
-import { enqueueJob } from "../models/jobs.js";
+import { enqueueJobPerUser } from "../models/jobs.js";
 import { listBurstMessages } from "../models/messages.js";
-import { listResponderIds } from "../models/queue.js";
+import { listResponders } from "../models/queue.js";
 import { sendNotice } from "../services/mail/delivery.js";
 
 const MAX_QUOTE_COUNT = 5;
@@ -19,21 +19,18 @@ const describeBurst = ({ campaign_title, reference, owner_name }, readerRole) =>
               introduction: `${owner_name} is waiting for a reply about “${campaign_title}”.`,
           };
 
-/**
- * Closes `burst` and enqueues one mail job per recipient, so that a retry repeats nobody else's
- * mail. Does nothing if a read or a reply has already closed it.
- */
+/** Closes `burst` and enqueues its mail, unless a read or a reply has already closed it. */
 export const announceBurst = ({ db }, burst) =>
     db.transaction(async (trx) => {
         const campaign = await lockCampaign(trx, burst.campaignId);
         const wasOpen = await closeBurst(trx, burst);
         if (!wasOpen) return;
 
-        const userIds =
+        const recipients =
             burst.readerRole === "artist"
-                ? [campaign.user_id]
-                : await listResponderIds(trx, campaign.id);
-        for (const userId of userIds) await enqueueJob(trx, "sendBurstNotice", { burst, userId });
+                ? [{ id: campaign.user_id }]
+                : await listResponders(trx, campaign.id);
+        await enqueueJobPerUser(trx, recipients, "sendBurstNotice", { burst });
     });
 
 export const sendBurstNotice = async (context, { burst, userId }) => {

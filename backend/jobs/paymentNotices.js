@@ -5,7 +5,7 @@ import { buildScreenPath } from "@cuebrief/domain/screenPaths";
 import { findCampaign } from "../models/campaigns.js";
 import { findPaymentDetails } from "../models/payments.js";
 import { sendNotice } from "../services/mail/delivery.js";
-import { renderReceipt } from "../services/receiptPdf.js";
+import { renderReceipt } from "../services/payments/receiptPdf.js";
 
 const buildCampaignLink = (screenName, campaignId) => ({
     label: "Open the campaign",
@@ -24,16 +24,6 @@ export const sendReceiptNotice = async (context, { paymentId }) => {
         ],
         link: buildCampaignLink("CampaignDetail", payment.campaign_id),
         attachments: [{ filename: fileName, content }],
-    });
-};
-
-export const sendRefundNotice = async (context, { campaignId, hasFailed, text }) => {
-    const campaign = await findCampaign(context.db, campaignId);
-    await sendNotice(context, campaign.user_id, {
-        isEssential: true,
-        subject: `${hasFailed ? "Refund failed" : "Refund sent"}: ${campaign.title}`,
-        paragraphs: [text],
-        link: buildCampaignLink("CampaignDetail", campaignId),
     });
 };
 

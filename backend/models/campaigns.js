@@ -1,4 +1,5 @@
 import { briefFieldsSchema } from "@cuebrief/domain/schemas/campaigns";
+import { UNPAID_STATUSES } from "@cuebrief/domain/statuses";
 import { buildPage, selectPage } from "./paging.js";
 import { buildContainsPattern } from "./search.js";
 import { defineStatement, runStatement } from "./statements.js";
@@ -88,9 +89,18 @@ export const findCampaignByIdempotencyKey = (db, userId, idempotencyKey) =>
         .where({ user_id: userId, idempotency_key: idempotencyKey })
         .first(CAMPAIGN_COLUMNS);
 
+// Id order keeps two transactions that lock several campaigns from deadlocking.
+const selectLockedCampaigns = (trx) => trx("campaigns").orderBy("id").forNoKeyUpdate();
+
 /** Every transaction that changes a campaign or its records takes this lock first. */
 export const lockCampaign = (trx, id) =>
-    trx("campaigns").where({ id }).forNoKeyUpdate().first(CAMPAIGN_COLUMNS);
+    selectLockedCampaigns(trx).where({ id }).first(CAMPAIGN_COLUMNS);
+
+export const lockCampaigns = (trx, ids) =>
+    selectLockedCampaigns(trx).whereIn("id", ids).select(CAMPAIGN_COLUMNS);
+
+export const lockOwnedCampaigns = (trx, userId) =>
+    selectLockedCampaigns(trx).where({ user_id: userId }).select(CAMPAIGN_COLUMNS);
 
 export const updateCampaign = async (db, id, changes) => {
     const [campaign] = await db("campaigns")
@@ -98,6 +108,15 @@ export const updateCampaign = async (db, id, changes) => {
         .update({ ...changes, updated_at: db.raw("clock_timestamp()") }, CAMPAIGN_COLUMNS);
     return campaign;
 };
+
+/** Leaves updated_at alone, because the artist sees that column. */
+export const updateAssignee = (db, campaignId, assigneeId) =>
+    db("campaigns").where({ id: campaignId }).update({ assignee_id: assigneeId });
+
+export const unassignCampaigns = (trx, staffId) =>
+    trx("campaigns")
+        .whereIn("id", selectLockedCampaigns(trx).where({ assignee_id: staffId }).select("id"))
+        .update({ assignee_id: null });
 
 export const listCampaignCards = async (db, ownerId, { status, q, ...page }) => {
     const isHomeScreenPage = ownerId && !status && !q && !page.cursor;
@@ -115,4 +134,21 @@ export const listCampaignCards = async (db, ownerId, { status, q, ...page }) => 
         ]);
     }
     return selectPage(query, NEWEST_UPDATE_FIRST, page);
+};
+
+export const listCampaignsByIdOrReference = (db, { ids, references }) =>
+    db("campaigns")
+        .whereRaw("id = any(?) or reference = any(?)", [ids, references])
+        .select("id", "reference", "title", "destination", "status", "work_started")
+        .select("ad_budget_cents");
+
+export const listUnpaidCampaignIds = (db, userId) =>
+    db("campaigns").where({ user_id: userId, status: "awaiting_payment" }).pluck("id");
+
+export const hasPaidCampaign = async (db, userId) => {
+    const campaign = await db("campaigns")
+        .where({ user_id: userId })
+        .whereNotIn("status", UNPAID_STATUSES)
+        .first("id");
+    return Boolean(campaign);
 };

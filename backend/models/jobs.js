@@ -17,6 +17,11 @@ export const enqueueJob = (trx, taskName, payload, { delaySeconds = 0, jobKey = 
     );
 };
 
+/** Adds one job for each of `users`, with its `userId`, so that a retry repeats no other mail. */
+export const enqueueJobPerUser = async (trx, users, taskName, payload) => {
+    for (const { id: userId } of users) await enqueueJob(trx, taskName, { ...payload, userId });
+};
+
 export const removeJob = (db, jobKey) => db.raw("select graphile_worker.remove_job(?)", [jobKey]);
 
 /** Removes the queued jobs whose payload contains one of `recordIds`. */

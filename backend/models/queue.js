@@ -1,4 +1,4 @@
-// Staff-only reads and writes on campaigns. Nothing here may be sent to an artist.
+// Staff-only reads of campaigns. Nothing here may be sent to an artist.
 import { LIVE_STATUSES } from "@cuebrief/domain/statuses";
 import { selectPage } from "./paging.js";
 import { buildStatusCondition, OPEN_REQUESTS, QUEUE_VIEWS } from "./queueViews.js";
@@ -72,12 +72,8 @@ export const countQueueEntries = (db, staffId) => {
     ]);
 };
 
-/** Returns the assignee's id, or the whole team's ids if the campaign has no assignee. */
-export const listResponderIds = async (db, campaignId) => {
+/** Returns the assignee, or the whole team if the campaign has no assignee. */
+export const listResponders = async (db, campaignId) => {
     const { assignee_id } = await findQueueEntry(db, campaignId);
-    return assignee_id ? [assignee_id] : (await listActiveStaff(db)).map(({ id }) => id);
+    return listActiveStaff(db).where(assignee_id ? { id: assignee_id } : {});
 };
-
-/** Leaves updated_at alone, because the artist sees that column. */
-export const updateAssignee = (db, campaignId, assigneeId) =>
-    db("campaigns").where({ id: campaignId }).update({ assignee_id: assigneeId });

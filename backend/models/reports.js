@@ -94,6 +94,22 @@ export const listPublishedReports = (db, campaignIds) =>
         .where({ status: "published" })
         .select(SUMMARY_COLUMNS);
 
+/** Returns the columns that an import compares with its file, newest report first. */
+export const listReportsForImport = (db, campaignIds) =>
+    db("reports")
+        .whereIn("campaign_id", campaignIds)
+        .select("id", "campaign_id", "title", "status", "source", "platform", "metrics")
+        .select("period_start", "period_end", "spend_cents", "original_spend")
+        .select("import_fingerprint", "created_at", "published_at")
+        .select(db.raw("by_day <> '[]' as has_days, by_region <> '[]' as has_regions"))
+        .orderBy("created_at", "desc");
+
+export const listOwnedReportIds = (db, userId) =>
+    db("reports")
+        .join("campaigns", "campaigns.id", "campaign_id")
+        .where({ user_id: userId })
+        .pluck("reports.id");
+
 export const updateReports = (db, ids, changes) =>
     db("reports").whereIn("id", ids).update(serializeFields(changes));
 

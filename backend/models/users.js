@@ -16,6 +16,11 @@ const USER_COLUMNS = [
 
 const BY_NAME = { direction: "asc", columns: { display_name: "text", id: "uuid" } };
 
+const OLDEST_DELETION_REQUEST_FIRST = {
+    direction: "asc",
+    columns: { deletion_requested_at: "timestamptz", id: "uuid" },
+};
+
 /** Returns undefined if the email address is taken. */
 export const insertUser = async (db, fields) => {
     const [user] = await db("users").insert(fields, USER_COLUMNS).onConflict("email").ignore();
@@ -33,6 +38,9 @@ export const findCredentials = (db, email) =>
 export const lockUser = (trx, conditions) =>
     trx("users").where(conditions).forNoKeyUpdate().first(USER_COLUMNS);
 
+/** Serializes changes to the team, so that two of them cannot each remove "another" admin. */
+export const lockTeam = (trx) => trx.raw("select pg_advisory_xact_lock(hashtext('cuebrief team'))");
+
 const selectStaff = (db) =>
     db("users").where({ role: "staff", deleted_at: null }).select(USER_COLUMNS);
 
@@ -44,6 +52,19 @@ export const listActiveStaff = (db) =>
     selectStaff(db).where({ deactivated_at: null }).orderBy("display_name");
 
 export const listActiveAdmins = (db) => listActiveStaff(db).where({ is_admin: true });
+
+const selectDeletionRequests = (db) => db("users").whereNotNull("deletion_requested_at");
+
+export const listDeletionRequests = (db, page) => {
+    const columns = ["id", "email", "display_name", "is_admin", "deletion_requested_at"];
+    return selectPage(
+        selectDeletionRequests(db).select(columns),
+        OLDEST_DELETION_REQUEST_FIRST,
+        page,
+    );
+};
+
+export const countDeletionRequests = (db) => selectDeletionRequests(db).count().first();
 
 export const updateUser = async (db, id, changes) => {
     const [user] = await db("users").where({ id }).update(changes, USER_COLUMNS);

@@ -3,7 +3,10 @@ import express from "express";
 import { PAY_LIMITS, PDF_LIMITS } from "../config/rateLimits.js";
 import * as payments from "../controllers/payments.js";
 import { limitRequests } from "../middleware/rateLimit.js";
-import { campaignResource, paymentResource } from "./resources.js";
+import { findPaymentDetails } from "../models/payments.js";
+import { campaignResource } from "./resources.js";
+
+const paymentResource = { name: "payment", find: findPaymentDetails };
 
 export default [
     {

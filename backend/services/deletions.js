@@ -1,17 +1,13 @@
 import { listDeletionBlockers } from "@cuebrief/domain/deletion";
+import { isAwaitingPayment } from "@cuebrief/domain/statuses";
 import { subHours } from "date-fns/subHours";
 import { ConflictError } from "../errors.js";
-import { findCampaign } from "../models/campaigns.js";
-import { listCampaignSettlements, listDeletionRequests } from "../models/deletionRequests.js";
+import { listCampaignSettlements } from "../models/campaignSettlements.js";
+import { lockOwnedCampaigns, unassignCampaigns } from "../models/campaigns.js";
 import { eraseContent, eraseProfile, listUserIdsDeletedSince } from "../models/erasure.js";
-import { enqueueJob, removeJobsForRecords } from "../models/jobs.js";
-import {
-    listOwnedReportIds,
-    listUnpaidCampaignIds,
-    lockOwnedCampaigns,
-} from "../models/ownedCampaigns.js";
-import { unassignCampaigns } from "../models/team.js";
-import { listActiveAdmins, lockUser, updateUser } from "../models/users.js";
+import { enqueueJobPerUser, removeJobsForRecords } from "../models/jobs.js";
+import { listOwnedReportIds } from "../models/reports.js";
+import { listActiveAdmins, listDeletionRequests, lockUser, updateUser } from "../models/users.js";
 import { ACCOUNT_CODE_PURPOSES, revokeCodes } from "./codes.js";
 import { changeCampaignStatus } from "./timeline.js";
 
@@ -22,9 +18,7 @@ export const markForDeletion = ({ db }, userId) =>
     db.transaction(async (trx) => {
         const user = await lockUser(trx, { id: userId });
         if (user.deletion_requested_at) return user;
-        for (const admin of await listActiveAdmins(trx)) {
-            await enqueueJob(trx, "sendDeletionRequestNotice", { userId: admin.id });
-        }
+        await enqueueJobPerUser(trx, await listActiveAdmins(trx), "sendDeletionRequestNotice");
         return updateUser(trx, userId, { deletion_requested_at: trx.fn.now() });
     });
 
@@ -47,9 +41,8 @@ const assertNoBlockers = async (trx, user) => {
 };
 
 // A Pay request that is waiting for the campaign's lock is then refused.
-const cancelUnpaidCampaigns = async (trx, userId) => {
-    for (const campaignId of await listUnpaidCampaignIds(trx, userId)) {
-        const campaign = await findCampaign(trx, campaignId);
+const cancelUnpaidCampaigns = async (trx, campaigns) => {
+    for (const campaign of campaigns.filter(isAwaitingPayment)) {
         await changeCampaignStatus(trx, campaign, {
             toStatus: "cancelled",
             actor: "artist",
@@ -64,14 +57,15 @@ export const deleteAccount = ({ db }, userId) =>
         if (!user.deletion_requested_at) {
             throw new ConflictError("This account has no open deletion request.");
         }
-        const campaignIds = await lockOwnedCampaigns(trx, userId);
+        const campaigns = await lockOwnedCampaigns(trx, userId);
         // Before the check: updating the unique email blocks inserts that refer to this user.
         await eraseProfile(trx, userId);
         await assertNoBlockers(trx, user);
 
-        await cancelUnpaidCampaigns(trx, userId);
+        await cancelUnpaidCampaigns(trx, campaigns);
         if (user.role === "staff") await unassignCampaigns(trx, userId);
         await revokeCodes(trx, user.email, ACCOUNT_CODE_PURPOSES);
+        const campaignIds = campaigns.map(({ id }) => id);
         const reportIds = await listOwnedReportIds(trx, userId);
         await removeJobsForRecords(trx, [userId, ...campaignIds, ...reportIds]);
         await eraseContent(trx, userId);

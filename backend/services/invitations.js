@@ -1,5 +1,5 @@
+import { hasPaidCampaign, listUnpaidCampaignIds } from "../models/campaigns.js";
 import { deleteInvitations, upsertInvitation } from "../models/invitations.js";
-import { hasPaidCampaign, listUnpaidCampaignIds } from "../models/ownedCampaigns.js";
 import { findUserByEmail, insertUser, lockUser } from "../models/users.js";
 import { cancelUnpaidCampaign } from "./briefs.js";
 import {
@@ -54,6 +54,9 @@ export const revokeInvitations = async (trx, conditions) => {
         await revokeCodes(trx, email, ["invitation"]);
     }
 };
+
+export const cancelInvitation = ({ db }, id) =>
+    db.transaction((trx) => revokeInvitations(trx, { id }));
 
 /** Creates the staff account, or takes over the artist account at `email`. Returns a session. */
 export const joinTeam = async (context, { email, code, display_name, password }) => {

@@ -1,6 +1,6 @@
 import { hash, verify } from "@node-rs/argon2";
 import pLimit from "p-limit";
-import { HttpError } from "../errors.js";
+import { UnavailableError } from "../errors.js";
 
 const MAX_QUEUE_LENGTH = 500;
 
@@ -9,7 +9,7 @@ const hashQueue = pLimit(1);
 
 const enqueueHashTask = async (task) => {
     if (hashQueue.activeCount + hashQueue.pendingCount >= MAX_QUEUE_LENGTH) {
-        throw new HttpError(503, "A lot of people are signing in. Try again in a moment.");
+        throw new UnavailableError("A lot of people are signing in. Try again in a moment.");
     }
     return hashQueue(task);
 };

@@ -10,8 +10,8 @@ import {
     updateRequest,
 } from "../models/campaignRequests.js";
 import { lockCampaign } from "../models/campaigns.js";
-import { enqueueJob } from "../models/jobs.js";
-import { listResponderIds } from "../models/queue.js";
+import { enqueueJob, enqueueJobPerUser } from "../models/jobs.js";
+import { listResponders } from "../models/queue.js";
 import { stopCampaign } from "./staffTransitions.js";
 import { addTimelineNote } from "./timeline.js";
 
@@ -55,9 +55,8 @@ export const openRequest = ({ db }, campaignId, { fields, idempotencyKey }) =>
             campaign_id: campaignId,
             idempotency_key: idempotencyKey,
         });
-        for (const staffId of await listResponderIds(trx, campaignId)) {
-            await enqueueJob(trx, "sendRequestNotice", { requestId: request.id, staffId });
-        }
+        const responders = await listResponders(trx, campaignId);
+        await enqueueJobPerUser(trx, responders, "sendRequestNotice", { requestId: request.id });
         return request;
     });
 

@@ -5,7 +5,7 @@ import { ConflictError, ValidationError } from "../errors.js";
 import { closeOpenRequests } from "../models/campaignRequests.js";
 import { lockCampaign, updateCampaign } from "../models/campaigns.js";
 import { enqueueJob } from "../models/jobs.js";
-import { getBudgetSummary } from "./budget.js";
+import { getBudgetSummary } from "./reports/counting.js";
 import { addTimelineNote, changeCampaignStatus } from "./timeline.js";
 
 const NO_REFUND_OWED = "No further refund is owed.";
@@ -97,8 +97,9 @@ export const correctRefundDue = ({ db }, campaignId, staffId, { refund_due_cents
         assertRefundWithinTotal(campaign, refund_due_cents);
         const updatedCampaign = await updateCampaign(trx, campaignId, { refund_due_cents });
         // An unchanged amount, as in a retry, needs no note or mail.
-        if (updatedCampaign.refund_owed_cents === campaign.refund_owed_cents)
+        if (updatedCampaign.refund_owed_cents === campaign.refund_owed_cents) {
             return updatedCampaign;
+        }
 
         const refundText = describeRefundOwed(updatedCampaign) ?? NO_REFUND_OWED;
         const text = `The refund was changed. ${refundText}\n${note}`;

@@ -2,7 +2,7 @@ import { fromUnixTime } from "date-fns/fromUnixTime";
 import { getUnixTime } from "date-fns/getUnixTime";
 import Stripe from "stripe";
 import { isLiveKey } from "../config/settings.js";
-import { HttpError } from "../errors.js";
+import { HttpError, UnavailableError } from "../errors.js";
 
 // With one retry, a caller waits about 8 s at most. The client's defaults allow 240 s.
 const REQUEST_TIMEOUT_MS = 4_000;
@@ -62,7 +62,7 @@ const convertEvent = ({ id, type, created, data: { object } }) => {
 
 const throwUnavailable = (cause) => {
     const message = "We couldn't reach the card processor, so nothing changed. Try again shortly.";
-    throw new HttpError(503, message, { cause });
+    throw new UnavailableError(message, cause);
 };
 
 // After a switch from test to live keys, an open attempt's intent no longer exists. It cannot be

@@ -1,8 +1,7 @@
 import { ConflictError, ValidationError } from "../errors.js";
-import { updateAssignee } from "../models/queue.js";
+import { unassignCampaigns, updateAssignee } from "../models/campaigns.js";
 import { deleteUserSessions } from "../models/sessions.js";
-import { lockTeam, unassignCampaigns } from "../models/team.js";
-import { listActiveAdmins, lockUser, updateUser } from "../models/users.js";
+import { listActiveAdmins, lockTeam, lockUser, updateUser } from "../models/users.js";
 import { revokeInvitations } from "./invitations.js";
 
 const updateMember = async (trx, memberId, changes) => {

@@ -51,3 +51,6 @@ export const addTimelineNote = async (trx, campaignId, { text, authorId = null }
         author_id: authorId,
     });
 };
+
+export const saveStaffNote = ({ db }, campaignId, staffId, { text }) =>
+    db.transaction((trx) => addTimelineNote(trx, campaignId, { text, authorId: staffId }));

@@ -3,7 +3,7 @@ import { MAX_IMPORT_BYTES } from "@cuebrief/domain/imports";
 import fc from "fast-check";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { describe, expect } from "vitest";
-import { FileError } from "../services/imports/parser/fileErrors.js";
+import { FileError } from "../errors.js";
 import {
     MAX_AD_CAMPAIGNS,
     MAX_DATA_ROWS,

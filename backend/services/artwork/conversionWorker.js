@@ -8,9 +8,9 @@ const THUMBNAIL_EDGE_PIXELS = 320;
 // Optimised coding would hold the whole image in memory to save a few percent of its size.
 const JPEG_OPTIONS = { quality: 92, optimiseCoding: false };
 
-const UNREADABLE = { error: "We can't read that file. Use a JPEG, PNG, WebP or HEIC image." };
+const UNREADABLE = { refusal: "We can't read that file. Use a JPEG, PNG, WebP or HEIC image." };
 const TOO_MANY_PIXELS = {
-    error: `That image is larger than ${MAX_MEGAPIXELS} megapixels. Use a smaller one.`,
+    refusal: `That image is larger than ${MAX_MEGAPIXELS} megapixels. Use a smaller one.`,
 };
 
 // Patterns for a file's first 12 bytes, in hex. Any other file, such as an SVG, reaches no decoder.
@@ -69,7 +69,7 @@ const encodeImage = async (image, sourceFormat) => {
     };
 };
 
-/** Returns the artwork columns for an uploaded file, or `{ error }` if it is not acceptable. */
+/** The worker thread's task; see createFilePool. Its result is the file's artwork columns. */
 export default async function convertImage(bytes) {
     const format = detectFormat(bytes);
     if (!format) return UNREADABLE;
@@ -79,7 +79,7 @@ export default async function convertImage(bytes) {
         source = await (format === "heic" ? openHeic(bytes) : openWithSharp(bytes));
         if (source.width * source.height > MAX_MEGAPIXELS * 1_000_000) return TOO_MANY_PIXELS;
         const fields = await encodeImage(await source.decode(), format);
-        return { ...fields, checksum: hash("sha256", bytes) };
+        return { result: { ...fields, checksum: hash("sha256", bytes) } };
     } catch {
         return UNREADABLE;
     } finally {

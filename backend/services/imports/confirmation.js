@@ -1,6 +1,6 @@
 import { ValidationError } from "../../errors.js";
 import { upsertMatches } from "../../models/adCampaignMatches.js";
-import { lockTargetCampaigns } from "../../models/importTargets.js";
+import { lockCampaigns } from "../../models/campaigns.js";
 import { insertReports, updateReports } from "../../models/reports.js";
 import { shouldRememberMatch } from "./matching.js";
 import { parseInWorker } from "./parserPool.js";
@@ -23,7 +23,7 @@ export const confirmImport = async ({ db }, bytes, choices) => {
         const { blockers, groups } = resolution;
         if (Object.keys(blockers).length > 0) throw new ValidationError(blockers);
 
-        await lockTargetCampaigns(trx, [...groups.keys()]);
+        await lockCampaigns(trx, [...groups.keys()]);
         const drafts = await planDrafts(trx, resolution);
         const creations = drafts.filter(({ report }) => !report);
         const updates = drafts.filter(({ report, changes }) => report && changes);

@@ -1,7 +1,7 @@
 import { findReferences } from "@cuebrief/domain/references";
 import { NotFoundError } from "../../errors.js";
 import { listRememberedMatches } from "../../models/adCampaignMatches.js";
-import { listTargetCampaigns } from "../../models/importTargets.js";
+import { listCampaignsByIdOrReference } from "../../models/campaigns.js";
 
 const indexByKey = (matches) => new Map(matches.map(({ key, campaign_id }) => [key, campaign_id]));
 
@@ -39,7 +39,7 @@ export const matchAdCampaigns = async (db, adCampaigns, platform, choices) => {
     const rememberedIds = indexByKey(await listRememberedMatches(db, platform, keys));
 
     const requestedIds = [onlyCampaignId, ...chosenIds.values()].filter(Boolean);
-    const campaigns = await listTargetCampaigns(db, {
+    const campaigns = await listCampaignsByIdOrReference(db, {
         ids: [...requestedIds, ...rememberedIds.values()],
         references: referenceLists.flat(),
     });

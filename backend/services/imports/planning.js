@@ -1,12 +1,12 @@
 import { formatCount } from "@cuebrief/domain/numbers";
 import { centsSchema } from "@cuebrief/domain/schemas/fields";
-import { listTargetReports } from "../../models/importTargets.js";
+import { listReportsForImport } from "../../models/reports.js";
+import { groupItems } from "../grouping.js";
 import { allocateCents, convertFileSpend, needsConversion } from "./conversion.js";
 import { planDraftAction } from "./draftActions.js";
 import { listDraftWarnings } from "./draftWarnings.js";
 import { createFingerprint } from "./fingerprints.js";
 import { matchAdCampaigns } from "./matching.js";
-import { groupItems } from "./parser/grouping.js";
 import { buildReportFields, sumSpendCents } from "./reportFields.js";
 
 const readChosenPeriod = ({ period_start, period_end }) =>
@@ -53,7 +53,7 @@ export const resolveImport = async (db, adExport, choices) => {
 /** Plans one draft for each matched campaign; see planDraftAction. */
 export const planDrafts = async (db, resolution) => {
     const { adExport, platform, period, groups } = resolution;
-    const allReports = await listTargetReports(db, [...groups.keys()]);
+    const allReports = await listReportsForImport(db, [...groups.keys()]);
     const reportsByCampaignId = groupItems(allReports, (report) => report.campaign_id);
 
     return Array.from(groups.values(), (adCampaigns) => {

@@ -9,8 +9,8 @@ import { updatePayment } from "../../models/payments.js";
 import { findRefund, upsertRefund } from "../../models/refunds.js";
 import { updateUnexpectedCharge } from "../../models/unexpectedCharges.js";
 import { addTimelineNote } from "../timeline.js";
+import { enqueuePaymentAlerts } from "./alerts.js";
 import { recordCharge } from "./charges.js";
-import { enqueuePaymentAlerts } from "./staffNotices.js";
 
 const describeRefund = ({ amount_cents, status }) => {
     const amount = formatCents(amount_cents);

@@ -1,13 +1,14 @@
 import { formatCents } from "@cuebrief/domain/money";
 import { isCharged } from "@cuebrief/domain/payments";
 import { insertAccountingEntry } from "../../models/accountingEntries.js";
-import { enqueueJob } from "../../models/jobs.js";
+import { enqueueJob, enqueueJobPerUser } from "../../models/jobs.js";
 import { updatePayment } from "../../models/payments.js";
 import { insertUnexpectedCharge } from "../../models/unexpectedCharges.js";
-import { issueReceipt } from "../receipts.js";
+import { listActiveStaff } from "../../models/users.js";
 import { changeCampaignStatus } from "../timeline.js";
+import { enqueuePaymentAlerts } from "./alerts.js";
 import { recordClosedAttempt } from "./attempts.js";
-import { enqueuePaymentAlerts, enqueueStaffNotices } from "./staffNotices.js";
+import { issueReceipt } from "./receipts.js";
 
 const findMismatchReason = (payment, intent) => {
     if (intent.receivedCents !== payment.amount_cents || intent.currency !== payment.currency) {
@@ -67,7 +68,8 @@ export const recordCharge = async (trx, { campaign, payment, intent, occurredAt 
         occurred_at: occurredAt,
     });
     await enqueueJob(trx, "sendReceiptNotice", { paymentId: payment.id });
-    await enqueueStaffNotices(trx, "sendPaidCampaignNotice", { campaignId: campaign.id });
+    const staff = await listActiveStaff(trx);
+    await enqueueJobPerUser(trx, staff, "sendPaidCampaignNotice", { campaignId: campaign.id });
     // Last, because numbering a receipt holds a global lock until the transaction ends.
     await issueReceipt(trx, campaign, payment.id);
     return true;

@@ -1,6 +1,12 @@
-import { calculateTotals, findPublishError, findReplacements } from "@cuebrief/domain/spend";
+import {
+    calculateTotals,
+    findPublishError,
+    findReplacements,
+    summarizeBudget,
+} from "@cuebrief/domain/spend";
 import { listPublishedReports } from "../../models/reports.js";
 import { upsertReportTotals } from "../../models/reportTotals.js";
+import { groupItems } from "../grouping.js";
 
 export const listCampaignIds = (reports) => [
     ...new Set(reports.map(({ campaign_id }) => campaign_id)),
@@ -8,11 +14,9 @@ export const listCampaignIds = (reports) => [
 
 /** Returns a Map from each of `campaignIds` to that campaign's published reports. */
 export const loadPublishedByCampaign = async (db, campaignIds) => {
-    const reportsByCampaign = new Map(campaignIds.map((id) => [id, []]));
-    for (const report of await listPublishedReports(db, campaignIds)) {
-        reportsByCampaign.get(report.campaign_id).push(report);
-    }
-    return reportsByCampaign;
+    const reports = await listPublishedReports(db, campaignIds);
+    const reportsByCampaign = groupItems(reports, ({ campaign_id }) => campaign_id);
+    return new Map(campaignIds.map((id) => [id, reportsByCampaign.get(id) ?? []]));
 };
 
 /** Call it after any change to a published report. `campaigns` must be locked in `trx`. */
@@ -42,3 +46,6 @@ export const annotateReports = async (db, reports) => {
         ),
     }));
 };
+
+export const getBudgetSummary = async (db, campaign) =>
+    summarizeBudget(campaign, await listPublishedReports(db, [campaign.id]));

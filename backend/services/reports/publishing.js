@@ -1,19 +1,12 @@
 import { formatPeriod } from "@cuebrief/domain/dates";
 import { findPublishError } from "@cuebrief/domain/spend";
 import { ConflictError } from "../../errors.js";
-import { lockCampaign } from "../../models/campaigns.js";
+import { lockCampaigns } from "../../models/campaigns.js";
 import { enqueueJob } from "../../models/jobs.js";
 import { listReportsByIds, updateReports } from "../../models/reports.js";
+import { groupItems } from "../grouping.js";
 import { addTimelineNote } from "../timeline.js";
 import { listCampaignIds, loadPublishedByCampaign, refreshReportTotals } from "./counting.js";
-
-const lockReportCampaigns = async (trx, reportIds) => {
-    const campaignIds = listCampaignIds(await listReportsByIds(trx, reportIds));
-    const campaigns = [];
-    // A fixed order keeps two overlapping batches from deadlocking.
-    for (const id of campaignIds.sort()) campaigns.push(await lockCampaign(trx, id));
-    return campaigns;
-};
 
 /** Checks each of `drafts` against the published reports and the drafts before it. */
 const assertPublishable = async (trx, drafts) => {
@@ -38,8 +31,8 @@ const announceReports = async (trx, reports, staffId) => {
             authorId: staffId,
         });
     }
-    for (const userId of new Set(reports.map(({ user_id }) => user_id))) {
-        const reportIds = reports.filter(({ user_id }) => user_id === userId).map(({ id }) => id);
+    for (const ownerReports of groupItems(reports, ({ user_id }) => user_id).values()) {
+        const reportIds = ownerReports.map(({ id }) => id);
         await enqueueJob(trx, "sendReportNotice", { reportIds });
     }
 };
@@ -47,7 +40,8 @@ const announceReports = async (trx, reports, staffId) => {
 /** Publishes all of `reportIds` or none. One that is already published stays as it is. */
 export const publishReports = ({ db }, reportIds, staffId) =>
     db.transaction(async (trx) => {
-        const campaigns = await lockReportCampaigns(trx, reportIds);
+        const campaignIds = listCampaignIds(await listReportsByIds(trx, reportIds));
+        const campaigns = await lockCampaigns(trx, campaignIds);
         const reports = await listReportsByIds(trx, reportIds);
         if (reports.length < reportIds.length) {
             throw new ConflictError(

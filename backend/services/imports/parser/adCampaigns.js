@@ -1,9 +1,10 @@
 import { hash } from "node:crypto";
 import { COUNTRY_CODES, getCountryName } from "@cuebrief/domain/countries";
+import { groupItems } from "../../grouping.js";
 import { memoizeByCell, readText } from "./cells.js";
 import { sumRowFigures } from "./figureSums.js";
-import { groupItems } from "./grouping.js";
-import { LimitError, MAX_AD_CAMPAIGNS } from "./limits.js";
+import { LimitError } from "./fileErrors.js";
+import { MAX_AD_CAMPAIGNS } from "./limits.js";
 
 const MAX_REGION_LENGTH = 80;
 

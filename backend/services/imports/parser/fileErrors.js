@@ -1,14 +1,8 @@
 import { formatNumber } from "@cuebrief/domain/numbers";
-import { ValidationError } from "../../../errors.js";
+import { FileError } from "../../../errors.js";
 import { readText } from "./cells.js";
 
 const MAX_QUOTED_LENGTH = 40;
-
-export class FileError extends ValidationError {
-    constructor(message) {
-        super({ file: message });
-    }
-}
 
 export class RowError extends FileError {
     /** `problem` completes "Row 12 …". */
@@ -22,5 +16,14 @@ export class CellError extends RowError {
     constructor(row, column, problem) {
         const value = readText(row.cells[column.index], MAX_QUOTED_LENGTH);
         super(row, `has "${value}" under ${column.name}, which ${problem}`);
+    }
+}
+
+export class LimitError extends FileError {
+    constructor(limit, unit) {
+        super(
+            `That file has more than ${formatNumber(limit)} ${unit}. ` +
+                "Export a shorter period or fewer campaigns.",
+        );
     }
 }

@@ -1,8 +1,8 @@
+import { FileError } from "../../../errors.js";
 import { hasActivity, summarizeAdCampaigns } from "./adCampaigns.js";
 import { readCsvSheets } from "./csv.js";
 import { readCurrency } from "./currency.js";
 import { sumRowFigures } from "./figureSums.js";
-import { FileError } from "./fileErrors.js";
 import { findHeader } from "./header.js";
 import { readPeriod } from "./period.js";
 import { listFileWarnings, listOmissions } from "./remarks.js";

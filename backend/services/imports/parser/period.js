@@ -1,7 +1,7 @@
+import { groupItems } from "../../grouping.js";
 import { isBlank, memoizeByCell, readText } from "./cells.js";
 import { DATE_ORDERS, parseDate } from "./dates.js";
 import { CellError, RowError } from "./fileErrors.js";
-import { groupItems } from "./grouping.js";
 
 const RANGE_PATTERN = /^(?:[a-z ]+[:,])* ?(.+?)(?: - | to | ?[–—~] ?)(.+)$/i;
 const DATE_FIX = "Write dates like 2027-01-31, or import the file as it was downloaded.";

@@ -1,7 +1,7 @@
 import { formatSpend } from "@cuebrief/domain/imports";
 import { formatCount } from "@cuebrief/domain/numbers";
+import { groupItems } from "../../grouping.js";
 import { exceedsBeyondRounding, getMagnitude, sumRowFigures } from "./figureSums.js";
-import { groupItems } from "./grouping.js";
 import { isTotalLabel } from "./totalRows.js";
 
 const MAX_LISTED_ROWS = 5;

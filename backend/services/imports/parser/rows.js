@@ -1,6 +1,7 @@
+import { FileError } from "../../../errors.js";
 import { FIGURE_FIELDS } from "./figureSums.js";
-import { FileError, RowError } from "./fileErrors.js";
-import { LimitError, MAX_DATA_ROWS, MAX_SHEET_ROWS } from "./limits.js";
+import { LimitError, RowError } from "./fileErrors.js";
+import { MAX_DATA_ROWS, MAX_SHEET_ROWS } from "./limits.js";
 import { createNumberReader } from "./numbers.js";
 import { createTotalLabelTest, findUnlabelledTotals, isTotalLabel } from "./totalRows.js";
 

@@ -1,4 +1,4 @@
-import { FileError } from "./fileErrors.js";
+import { FileError } from "../../../errors.js";
 import { parseExport } from "./parseExport.js";
 
 const omitBreakdowns = (adExport) => ({
@@ -10,14 +10,14 @@ const omitBreakdowns = (adExport) => ({
     })),
 });
 
-/** The worker thread's task. An error loses its class between threads, so a refusal is returned. */
+/** The worker thread's task; see createFilePool. */
 export default async function runParseTask({ bytes, includeBreakdowns }) {
     try {
         const adExport = await parseExport(
             Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
         );
         // Receiving the breakdowns of a large file blocks the main thread, and a preview needs none.
-        return { adExport: includeBreakdowns ? adExport : omitBreakdowns(adExport) };
+        return { result: includeBreakdowns ? adExport : omitBreakdowns(adExport) };
     } catch (error) {
         if (error instanceof FileError) return { refusal: error.message };
         throw error;

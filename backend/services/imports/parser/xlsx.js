@@ -2,8 +2,9 @@ import { inflateRawSync } from "node:zlib";
 import { MEGABYTE } from "@cuebrief/domain/uploads";
 import { Unzip, zipSync } from "fflate";
 import readXlsxFile from "read-excel-file/universal";
-import { FileError } from "./fileErrors.js";
-import { LimitError, MAX_UNPACKED_BYTES, MAX_WORKBOOK_CELLS } from "./limits.js";
+import { FileError } from "../../../errors.js";
+import { LimitError } from "./fileErrors.js";
+import { MAX_UNPACKED_BYTES, MAX_WORKBOOK_CELLS } from "./limits.js";
 
 const DEFLATE_METHOD = 8;
 const XML_PATH_PATTERN = /^xl\/.*\.(xml|rels)$/;

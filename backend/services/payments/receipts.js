@@ -1,7 +1,7 @@
-import { findBillingProfile } from "../models/billingProfiles.js";
-import { findBusinessDetails } from "../models/businessDetails.js";
-import { insertReceipt } from "../models/receipts.js";
-import { findUser } from "../models/users.js";
+import { findBillingProfile } from "../../models/billingProfiles.js";
+import { findBusinessDetails } from "../../models/businessDetails.js";
+import { insertReceipt } from "../../models/receipts.js";
+import { findUser } from "../../models/users.js";
 
 /** Stores the seller, buyer and item as they are now, so that later edits never alter a receipt. */
 export const issueReceipt = async (trx, campaign, paymentId) => {

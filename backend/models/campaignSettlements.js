@@ -1,25 +1,9 @@
-import { selectPage } from "./paging.js";
-
-const OLDEST_FIRST = {
-    direction: "asc",
-    columns: { deletion_requested_at: "timestamptz", id: "uuid" },
-};
-
 const SETTLEMENT_COLUMNS = `
     campaigns.id, campaigns.user_id, reference, title, campaigns.status, refund_owed_cents,
     bool_or(payments.is_open) as has_open_payment,
     bool_or(disputes.status = 'open') as has_open_dispute,
     bool_or(unexpected_charges.returned_cents < unexpected_charges.amount_cents)
         as has_unexpected_charge`;
-
-const selectRequests = (db) => db("users").whereNotNull("deletion_requested_at");
-
-export const listDeletionRequests = (db, page) => {
-    const columns = ["id", "email", "display_name", "is_admin", "deletion_requested_at"];
-    return selectPage(selectRequests(db).select(columns), OLDEST_FIRST, page);
-};
-
-export const countDeletionRequests = (db) => selectRequests(db).count().first();
 
 /** Returns the campaigns of `userIds`, with the state of their payments, for listDeletionBlockers. */
 export const listCampaignSettlements = (db, userIds) =>

@@ -10,9 +10,9 @@ import {
     listAdjustments,
     sumReturnedCents,
 } from "@cuebrief/domain/payments";
-import { findReceipt } from "../models/receipts.js";
-import { addColumns, addHeading, addParagraph, addTable } from "./pdf/blocks.js";
-import { renderPdf } from "./pdf/document.js";
+import { findReceipt } from "../../models/receipts.js";
+import { addColumns, addHeading, addParagraph, addTable } from "../pdf/blocks.js";
+import { renderPdf } from "../pdf/document.js";
 
 // In UTC, so that a receipt reads the same whichever server renders it.
 const formatUtcDate = (timestamp) => formatDate(new Date(timestamp).toISOString().slice(0, 10));

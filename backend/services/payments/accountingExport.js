@@ -3,7 +3,7 @@ import { formatCentsAsDecimal } from "@cuebrief/domain/money";
 import { formatReceiptNumber } from "@cuebrief/domain/payments";
 import { createZonedFormatter } from "@cuebrief/domain/timeZones";
 import { stringify } from "csv-stringify/sync";
-import { listAccountingEntries } from "../models/accountingEntries.js";
+import { listAccountingEntries } from "../../models/accountingEntries.js";
 
 const BATCH_SIZE = 500;
 
