@@ -3,6 +3,7 @@ import pino from "pino";
 import { createSessionLoader } from "../services/sessions.js";
 import { createDatabase } from "./database.js";
 
+const QUERY_TIMEOUT_MS = 30_000;
 const SMTP_TIMEOUT_MS = 15_000;
 
 /**
@@ -17,6 +18,6 @@ export const createContext = ({ settings, processor }) => {
         greetingTimeout: SMTP_TIMEOUT_MS,
         socketTimeout: SMTP_TIMEOUT_MS,
     });
-    const db = createDatabase(settings, logger);
+    const db = createDatabase(settings, logger, { timeoutMs: QUERY_TIMEOUT_MS });
     return { settings, processor, logger, mailer, db, sessionLoader: createSessionLoader(db) };
 };

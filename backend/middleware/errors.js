@@ -1,4 +1,5 @@
-import { HttpError, NotFoundError } from "../errors.js";
+import { isDatabaseOutage } from "../config/database.js";
+import { HttpError, NotFoundError, UnavailableError } from "../errors.js";
 
 const convertToHttpError = (error) => {
     if (error instanceof HttpError) return error;
@@ -6,6 +7,9 @@ const convertToHttpError = (error) => {
     if (error.status === 413) return new HttpError(413, "That request is too large.");
     if (error.status >= 400 && error.status < 500) {
         return new HttpError(error.status, "That request is malformed, so nothing was changed.");
+    }
+    if (isDatabaseOutage(error)) {
+        return new UnavailableError("Cuebrief is unavailable for a moment. Please try again.");
     }
     return new HttpError(500, "Something went wrong on our side. Please try again.");
 };
