@@ -18,8 +18,7 @@ const PAYMENT_IN_PROGRESS =
     "A payment for this campaign is in progress. Finish or discard it first.";
 
 /** Validates `brief` against its package, and adds the package's current name and price. */
-const priceBrief = async (db, brief) => {
-    const adPackage = await findPackage(db, brief.package_id);
+const priceBrief = (brief, adPackage) => {
     const errors = findPackageErrors(brief, adPackage);
     if (errors) throw new ValidationError(errors);
     return { ...brief, package_name: adPackage.name, ...calculatePrice(adPackage.ad_budget_cents) };
@@ -40,18 +39,21 @@ const assertBriefVersion = (campaign, expectedVersion) => {
 
 /** Creates a campaign. A repeated `idempotencyKey` returns the campaign that it first created. */
 export const saveBrief = async ({ db }, { userId, brief, idempotencyKey = null }) => {
-    const pricedBrief = await priceBrief(db, brief);
-    let campaign;
+    const adPackage = await findPackage(db, brief.package_id);
+    const findEarlierCampaign = () =>
+        idempotencyKey && findCampaignByIdempotencyKey(db, userId, idempotencyKey);
+
+    // The package can be changed or retired between a request and its retry.
+    let campaign = findPackageErrors(brief, adPackage) && (await findEarlierCampaign());
     // Repeats only when the random reference collides with an existing one.
     while (!campaign) {
-        campaign = await insertCampaign(db, {
-            ...pricedBrief,
+        const fields = {
+            ...priceBrief(brief, adPackage),
             user_id: userId,
             idempotency_key: idempotencyKey,
             reference: createReference(randomInt),
-        });
-        if (idempotencyKey)
-            campaign ??= await findCampaignByIdempotencyKey(db, userId, idempotencyKey);
+        };
+        campaign = (await insertCampaign(db, fields)) ?? (await findEarlierCampaign());
     }
     return campaign;
 };
@@ -61,7 +63,7 @@ export const reviseBrief = async (context, campaign, { brief_version, ...brief }
     const expectedVersion = brief_version ?? campaign.brief_version;
     assertAwaitingPayment(campaign, "edited");
     assertBriefVersion(campaign, expectedVersion);
-    const pricedBrief = await priceBrief(db, brief);
+    const pricedBrief = priceBrief(brief, await findPackage(db, brief.package_id));
 
     const openPayment = await findOpenPayment(db, campaign.id);
     if (openPayment?.status === "pending") throw new ConflictError(PAYMENT_IN_PROGRESS);

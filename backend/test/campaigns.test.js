@@ -10,6 +10,9 @@ import {
 import { test } from "./support/fixtures.js";
 import { fetchTimeline } from "./support/timeline.js";
 
+const createWithKey = (artist) =>
+    readData(artist.post("/campaigns", buildBrief()).set("Idempotency-Key", "key-1"));
+
 const listTitles = async (client, queryString = "") => {
     const cards = await readData(client.get(`/campaigns?${queryString}`));
     return cards.map(({ title }) => title);
@@ -81,22 +84,24 @@ describe("creating a campaign", () => {
     test("creates one campaign for concurrent requests with one idempotency key", async ({
         artist,
     }) => {
-        const sendRequest = () =>
-            readData(artist.post("/campaigns", buildBrief()).set("Idempotency-Key", "key-1"));
-
-        const [first, second] = await Promise.all([sendRequest(), sendRequest()]);
+        const [first, second] = await Promise.all([createWithKey(artist), createWithKey(artist)]);
 
         expect(second.id).toBe(first.id);
         expect(await listTitles(artist)).toHaveLength(1);
     });
 
+    test("answers a retry after its package was retired", async ({ artist, admin }) => {
+        const campaign = await createWithKey(artist);
+        await admin.post("/admin/packages/youtube-200/retire").expect(200);
+
+        expect(await createWithKey(artist)).toEqual(campaign);
+    });
+
     test("scopes an idempotency key to its account", async ({ server, artist }) => {
         const otherArtist = await createArtist(server);
-        await artist.post("/campaigns", buildBrief()).set("Idempotency-Key", "key-1");
+        await createWithKey(artist);
 
-        const campaign = await readData(
-            otherArtist.post("/campaigns", buildBrief()).set("Idempotency-Key", "key-1"),
-        );
+        const campaign = await createWithKey(otherArtist);
 
         expect(campaign.user_id).toBe(otherArtist.user.id);
     });
