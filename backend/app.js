@@ -23,7 +23,7 @@ export const createApp = (context, { webDirectory } = {}) => {
         createRouter(routes),
         rejectUnknownRoute,
     );
-    if (webDirectory) app.use(setWebHeaders, serveWebApp(webDirectory));
+    if (webDirectory) app.use(setWebHeaders, serveWebApp(webDirectory, context.logger));
     app.use(rejectUnknownRoute, handleError);
     return app;
 };

@@ -10,7 +10,7 @@ import { sendCreated, sendData, sendPage } from "./envelope.js";
 // @route   GET /api/packages
 // @access  Public
 export const getActivePackages = async (req, res) => {
-    sendPage(res, { rows: await listActivePackages(req.app.locals.db) });
+    sendPage(res, await listActivePackages(req.app.locals.db, req.validQuery));
 };
 
 // @route   GET /api/admin/packages

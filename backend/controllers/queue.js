@@ -1,5 +1,5 @@
 import { countQueueEntries, findQueueEntry, listQueueEntries } from "../models/queue.js";
-import { listActiveStaff } from "../models/users.js";
+import { listAssignees } from "../models/users.js";
 import { setAssignee } from "../services/team.js";
 import { sendData, sendPage } from "./envelope.js";
 
@@ -25,8 +25,7 @@ export const getStaffCampaign = async (req, res) => {
 // @route   GET /api/staff/assignees
 // @access  Staff
 export const getAssignees = async (req, res) => {
-    const staff = await listActiveStaff(req.app.locals.db);
-    sendPage(res, { rows: staff.map(({ id, display_name }) => ({ id, display_name })) });
+    sendPage(res, await listAssignees(req.app.locals.db, req.validQuery));
 };
 
 // @route   PUT /api/staff/campaigns/:id/assignee

@@ -1,4 +1,5 @@
-import { extname } from "node:path";
+import { existsSync } from "node:fs";
+import { extname, join } from "node:path";
 import express from "express";
 
 // Expo puts a content hash in the name of every bundle and asset.
@@ -12,11 +13,16 @@ const setCacheHeader = (res, filePath) => {
     );
 };
 
-/** Serves the exported web app. Any path without a file extension is a deep link. */
-export const serveWebApp = (webDirectory) => [
-    (req, _res, next) => {
-        if (!extname(req.path)) req.url = "/index.html";
-        next();
-    },
-    express.static(webDirectory, { setHeaders: setCacheHeader }),
-];
+// Any path without a file extension is a deep link.
+const rewriteDeepLink = (req, _res, next) => {
+    if (!extname(req.path)) req.url = "/index.html";
+    next();
+};
+
+/** Serves the exported web app. */
+export const serveWebApp = (webDirectory, logger) => {
+    if (!existsSync(join(webDirectory, "index.html"))) {
+        logger.warn(`no web app in ${webDirectory}, so only the API is served: run npm run build`);
+    }
+    return [rewriteDeepLink, express.static(webDirectory, { setHeaders: setCacheHeader })];
+};

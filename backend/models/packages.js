@@ -22,8 +22,8 @@ export const findPackage = async (db, id) => {
     return adPackage;
 };
 
-export const listActivePackages = (db) =>
-    db("packages").where({ active: true }).orderBy(Object.keys(CATALOGUE_ORDER.columns));
+export const listActivePackages = (db, page) =>
+    selectPage(db("packages").where({ active: true }), CATALOGUE_ORDER, page);
 
 export const listPackages = (db, { destination, ...page }) => {
     const query = db("packages");

@@ -48,8 +48,10 @@ export const findStaffMember = (db, id) => selectStaff(db).where({ id }).first()
 
 export const listStaff = (db, page) => selectPage(selectStaff(db), BY_NAME, page);
 
-export const listActiveStaff = (db) =>
-    selectStaff(db).where({ deactivated_at: null }).orderBy("display_name");
+export const listActiveStaff = (db) => selectStaff(db).where({ deactivated_at: null });
+
+export const listAssignees = (db, page) =>
+    selectPage(listActiveStaff(db).clear("select").select("id", "display_name"), BY_NAME, page);
 
 export const listActiveAdmins = (db) => listActiveStaff(db).where({ is_admin: true });
 

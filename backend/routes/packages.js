@@ -4,6 +4,7 @@ import {
     packageRevisionSchema,
     packageSchema,
 } from "@cuebrief/domain/schemas/agency";
+import { optionQuerySchema } from "@cuebrief/domain/schemas/fields";
 import * as packages from "../controllers/packages.js";
 import { findPackage } from "../models/packages.js";
 
@@ -15,6 +16,7 @@ export default [
         path: "/packages",
         summary: "List every active package",
         access: "public",
+        query: optionQuerySchema,
         handler: packages.getActivePackages,
     },
     {

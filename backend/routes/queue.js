@@ -1,3 +1,4 @@
+import { optionQuerySchema } from "@cuebrief/domain/schemas/fields";
 import { assignmentSchema, queueQuerySchema } from "@cuebrief/domain/schemas/queue";
 import * as queue from "../controllers/queue.js";
 import { campaignResource } from "./resources.js";
@@ -31,6 +32,7 @@ export default [
         path: "/staff/assignees",
         summary: "List the staff who can be assigned a campaign",
         access: "staff",
+        query: optionQuerySchema,
         handler: queue.getAssignees,
     },
     {

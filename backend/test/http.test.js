@@ -1,4 +1,6 @@
-import { expect, onTestFinished } from "vitest";
+import { expect, onTestFinished, vi } from "vitest";
+import { createApp } from "../app.js";
+import { readData } from "./support/factories.js";
 import { test } from "./support/fixtures.js";
 
 test("malformed JSON answers 400 in the envelope", async ({ artist }) => {
@@ -27,4 +29,21 @@ test("an unexpected error answers 500 without its details", async ({ server, gue
 
     expect(status).toBe(500);
     expect(JSON.stringify(body)).not.toContain("business_details");
+});
+
+test("the package list follows limit and cursor", async ({ guest }) => {
+    const { body } = await guest.get("/packages").query({ limit: 7 });
+    const remainingPackages = await readData(
+        guest.get("/packages").query({ cursor: body.next_cursor }),
+    );
+
+    expect([body.data.length, remainingPackages.length]).toEqual([7, 13]);
+});
+
+test("a server without a web build logs how to make one", ({ server }) => {
+    const logWarning = vi.spyOn(server.context.logger, "warn");
+
+    createApp(server.context, { webDirectory: import.meta.dirname });
+
+    expect(logWarning).toHaveBeenCalledWith(expect.stringContaining("npm run build"));
 });

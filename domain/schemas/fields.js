@@ -6,6 +6,7 @@ import { formatNumber } from "../numbers.js";
 
 const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 100;
+const OPTION_PAGE_SIZE = 1_000;
 // The card processor's largest amount.
 const MAX_AMOUNT_CENTS = 99_999_999;
 // PostgreSQL cannot store NUL or an unpaired surrogate.
@@ -70,15 +71,21 @@ export const centsSchema = z
 /** For forms: converts a typed dollar amount to cents. */
 export const dollarInputSchema = z.string().transform(parseDollars).pipe(centsSchema);
 
-export const pageQuerySchema = z.object({
-    cursor: z.string().max(512).optional(),
-    limit: z.coerce
-        .number("limit must be a number.")
-        .int("limit must be an integer.")
-        .min(1, "limit must be at least 1.")
-        .overwrite((limit) => Math.min(limit, MAX_PAGE_SIZE))
-        .default(DEFAULT_PAGE_SIZE),
-});
+const createPageQuerySchema = (defaultSize, maxSize) =>
+    z.object({
+        cursor: z.string().max(512).optional(),
+        limit: z.coerce
+            .number("limit must be a number.")
+            .int("limit must be an integer.")
+            .min(1, "limit must be at least 1.")
+            .overwrite((limit) => Math.min(limit, maxSize))
+            .default(defaultSize),
+    });
+
+export const pageQuerySchema = createPageQuerySchema(DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE);
+
+/** For the options of a picker, which the app reads as one page. */
+export const optionQuerySchema = createPageQuerySchema(OPTION_PAGE_SIZE, OPTION_PAGE_SIZE);
 
 export const MAX_SEARCH_LENGTH = 254;
 
