@@ -1,6 +1,7 @@
 import { addAbortListener } from "node:events";
 import { setTimeout } from "node:timers/promises";
 import { Logger, run } from "graphile-worker";
+import { isUnknownRecipient } from "../services/mail/delivery.js";
 import { CRONTAB, TASKS } from "./tasks.js";
 
 const CONCURRENCY = 3;
@@ -14,6 +15,16 @@ const createWorkerLogger = (logger) =>
         if (level === "warning") logger.warn(message);
     });
 
+/** A task that throws is retried, so an error that no retry can resolve is only logged. */
+const bindTask = (context, task) => async (payload) => {
+    try {
+        await task(context, payload);
+    } catch (error) {
+        if (!isUnknownRecipient(error)) throw error;
+        context.logger.warn({ task: task.name }, "mail dropped: unknown recipient");
+    }
+};
+
 export const buildWorkerOptions = (context) => ({
     connectionString: context.settings.DATABASE_URL,
     concurrency: CONCURRENCY,
@@ -22,7 +33,7 @@ export const buildWorkerOptions = (context) => ({
     noHandleSignals: true,
     preset: BATCHING_PRESET,
     taskList: Object.fromEntries(
-        Object.entries(TASKS).map(([name, task]) => [name, (payload) => task(context, payload)]),
+        Object.entries(TASKS).map(([name, task]) => [name, bindTask(context, task)]),
     ),
 });
 

@@ -1,4 +1,8 @@
-import { describe, expect } from "vitest";
+import { once } from "node:events";
+import nodemailer from "nodemailer";
+import { SMTPServer } from "smtp-server";
+import { describe, expect, onTestFinished, vi } from "vitest";
+import { LOOPBACK } from "../../dev/fakeServices.js";
 import { sendMail, sendNotice } from "../services/mail/delivery.js";
 import { readMailedCode, submitResetCode } from "./support/accounts.js";
 import { collectMail, createArtist, createStaff, readData } from "./support/factories.js";
@@ -15,6 +19,20 @@ const isNoticeDelivered = async (server, { user }, fields) => {
 const disableNotices = (client) =>
     readData(client.put("/account/notices", { notices_enabled: false }));
 
+/** Sends the mail of `server` to an SMTP server that refuses every recipient with `reply`. */
+const refuseRecipients = async (server, reply) => {
+    const smtpServer = new SMTPServer({
+        disabledCommands: ["AUTH", "STARTTLS"],
+        disableReverseLookup: true,
+        onRcptTo: (_address, _session, callback) => callback(new Error(reply)),
+    });
+    const listener = smtpServer.listen(0, LOOPBACK);
+    await once(listener, "listening");
+    onTestFinished(() => smtpServer.close());
+    const mailer = nodemailer.createTransport(`smtp://${LOOPBACK}:${listener.address().port}`);
+    vi.spyOn(server.context.mailer, "sendMail").mockImplementation((mail) => mailer.sendMail(mail));
+};
+
 test("an SMTP outage fails no request and loses no mail", async ({ server, guest, artist }) => {
     const { email } = artist.user;
     server.inbox.controls.isAccepting = false;
@@ -27,6 +45,23 @@ test("an SMTP outage fails no request and loses no mail", async ({ server, guest
     const code = await readMailedCode(server, email);
     expect((await submitResetCode(server, email, code)).status).toBe(200);
 });
+
+test.for([
+    ["is dropped", "5.1.1 No such user", 0],
+    ["stays queued", "5.7.1 Relaying denied", 1],
+])(
+    "a mail %s after the SMTP reply 550 %s",
+    async ([, reply, jobCount], { server, guest, artist }) => {
+        await refuseRecipients(server, reply);
+        await guest.post("/auth/reset", { email: artist.user.email });
+
+        await server.runAllJobs();
+
+        await expect
+            .poll(() => server.db("graphile_worker.jobs"), RETRY_OPTIONS)
+            .toHaveLength(jobCount);
+    },
+);
 
 test("queued requests for a code merge into one mail", async ({ server, guest, artist }) => {
     const { email } = artist.user;

@@ -2,6 +2,9 @@ import { findBusinessDetails } from "../../models/businessDetails.js";
 import { findUser } from "../../models/users.js";
 import { renderHtml, renderText } from "./template.js";
 
+// RFC 3463's codes for a bad mailbox, host or syntax. Other 5xx replies can mean a wrong SMTP_URL.
+const UNKNOWN_RECIPIENT_REPLY = /^5\d\d[ -]5\.1\.[1-3]\b/;
+
 /**
  * Sends one mail as text and HTML. A request enqueues a job that calls it, so a failure is retried.
  * `mail` is `{ subject, paragraphs, code?, link?: { label, path }, footnote?, attachments? }`.
@@ -33,3 +36,7 @@ export const sendNotice = async (context, userId, { isEssential = false, ...mail
         await sendMail(context, user.email, { footnote, ...mail });
     }
 };
+
+/** Tells whether SMTP refused a mail because its recipient's address does not exist. */
+export const isUnknownRecipient = ({ command, response }) =>
+    command === "RCPT TO" && UNKNOWN_RECIPIENT_REPLY.test(response);
