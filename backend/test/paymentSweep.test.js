@@ -1,13 +1,18 @@
 import { getUnixTime } from "date-fns/getUnixTime";
 import { subDays } from "date-fns/subDays";
 import { subMinutes } from "date-fns/subMinutes";
-import { expect } from "vitest";
+import { expect, vi } from "vitest";
 import { CRONTAB } from "../jobs/tasks.js";
 import { findSweepCheckpoint, updateSweepCheckpoint } from "../models/sweepCheckpoint.js";
 import { sweepPayments } from "../services/payments/sweep.js";
 import { createCampaign, startPayment } from "./support/factories.js";
 import { rejectReceiptInsert, test } from "./support/paymentFixtures.js";
-import { chargeWithoutDelivery, copyEvent, fetchPayment } from "./support/payments.js";
+import {
+    chargeWithoutDelivery,
+    copyEvent,
+    fetchPayment,
+    findLatestEvent,
+} from "./support/payments.js";
 
 /** Makes a charge from `daysAgo` days ago, on a server whose last sweep was a week ago. */
 const chargeDuringDowntime = async (server, artist, daysAgo) => {
@@ -82,6 +87,29 @@ test("an old event that failed is retried by the next sweep", async ({ server, a
     await sweepPayments(server.context);
 
     expect(await fetchPayment(artist, payment)).toMatchObject({ status: "succeeded" });
+});
+
+test("a sweep that times out leaves the remaining events to the next", async ({
+    server,
+    artist,
+    payment,
+}) => {
+    server.stripe.controls.isDelivering = false;
+    await server.stripe.createRefund(payment.provider_intent_id);
+    const later = await chargeDuringDowntime(server, artist, 2);
+    const { processor } = server.context;
+    const { fetchSnapshot } = processor;
+    vi.spyOn(processor, "fetchSnapshot").mockImplementationOnce((intentId) => {
+        vi.spyOn(Date, "now").mockReturnValue(Date.now() + 60_000);
+        return fetchSnapshot(intentId);
+    });
+    findLatestEvent(server, "charge.refunded").created = later.event.created;
+
+    await sweepPayments(server.context);
+    expect(await fetchPayment(artist, later.payment)).toMatchObject({ status: "pending" });
+
+    await sweepPayments(server.context);
+    expect(await fetchPayment(artist, later.payment)).toMatchObject({ status: "succeeded" });
 });
 
 test("a sweep during a processor outage keeps its checkpoint", async ({ server }) => {
