@@ -1,4 +1,5 @@
 import { addDays } from "date-fns/addDays";
+import { millisecondsInMinute } from "date-fns/constants";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
@@ -7,21 +8,27 @@ const DAY_FIELDS = { month: "short", day: "numeric" };
 const DATE_FIELDS = { ...DAY_FIELDS, year: "numeric" };
 const TIME_FIELDS = { hour: "numeric", minute: "2-digit" };
 
-const dayFormat = new Intl.DateTimeFormat("en-US", DAY_FIELDS);
-const dateFormat = new Intl.DateTimeFormat("en-US", DATE_FIELDS);
-const timeFormat = new Intl.DateTimeFormat("en-US", TIME_FIELDS);
-
 // parseISO reads "2027-03-01" as local midnight. `new Date` reads it as UTC, which shifts the day.
 export const convertToDate = (value) =>
     typeof value === "string" ? parseISO(value) : new Date(value);
 
+// A formatter keeps the time zone that it was created in, but a phone's zone can change while the
+// app runs. So each one formats in UTC, and is given the time shifted by the current offset.
+const createLocalFormatter = (fields) => {
+    const formatter = new Intl.DateTimeFormat("en-US", { ...fields, timeZone: "UTC" });
+    return (value) => {
+        const date = convertToDate(value);
+        return formatter.format(date.getTime() - date.getTimezoneOffset() * millisecondsInMinute);
+    };
+};
+
 // Every `value` below is a calendar date ("YYYY-MM-DD"), an ISO timestamp, a Date or epoch ms.
 
-export const formatDay = (value) => dayFormat.format(convertToDate(value));
+export const formatDay = createLocalFormatter(DAY_FIELDS);
 
-export const formatDate = (value) => dateFormat.format(convertToDate(value));
+export const formatDate = createLocalFormatter(DATE_FIELDS);
 
-export const formatTime = (value) => timeFormat.format(convertToDate(value));
+export const formatTime = createLocalFormatter(TIME_FIELDS);
 
 export const formatDateTime = (value) => `${formatDate(value)}, ${formatTime(value)}`;
 
@@ -30,6 +37,9 @@ export const formatPeriod = (start, end) =>
 
 /** Returns the local calendar date of `value` as "YYYY-MM-DD". */
 export const formatIsoDate = (value) => formatISO(convertToDate(value), { representation: "date" });
+
+/** Returns the UTC calendar date of `timestamp`, so that a document reads the same on any server. */
+export const getUtcDate = (timestamp) => new Date(timestamp).toISOString().slice(0, 10);
 
 export const getToday = () => formatIsoDate(Date.now());
 

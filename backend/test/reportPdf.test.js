@@ -1,4 +1,4 @@
-import { expect } from "vitest";
+import { expect, onTestFinished, vi } from "vitest";
 import { readData } from "./support/factories.js";
 import { test as baseTest } from "./support/fixtures.js";
 import { readPdfText } from "./support/pdf.js";
@@ -50,4 +50,19 @@ test("the PDF of a draft is marked as one", async ({ staff, campaign }) => {
     const draft = await createDraftReport(staff, campaign, { metrics: [], notes: "" });
 
     expect(await fetchPdfText(staff, draft)).toContain("Published Not yet (draft)");
+});
+
+test("the PDF's dates do not depend on the server's time zone", async ({
+    server,
+    staff,
+    campaign,
+}) => {
+    const report = await createPublishedReport(staff, campaign);
+    await server
+        .db("reports")
+        .update({ published_at: "2026-03-08T20:00Z", corrected_at: "2026-03-10T20:00Z" });
+    vi.stubEnv("TZ", "Pacific/Kiritimati");
+    onTestFinished(() => vi.unstubAllEnvs());
+
+    expect(await fetchPdfText(staff, report)).toMatch(/on Mar 10, 2026.*Published Mar 8, 2026/);
 });

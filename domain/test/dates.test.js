@@ -1,23 +1,29 @@
-import { execFileSync } from "node:child_process";
 import fc from "fast-check";
-import { expect, test } from "vitest";
-import { addCalendarDays, countDaysBetween, formatRecentTime } from "../dates.js";
+import { afterEach, expect, test, vi } from "vitest";
+import {
+    addCalendarDays,
+    countDaysBetween,
+    formatDate,
+    formatDateTime,
+    formatRecentTime,
+} from "../dates.js";
 
-// The formatters capture the time zone when the module loads, so each zone needs a new process.
-const formatDateInZone = (date, timeZone) => {
-    const script = `
-        import { formatDate } from "${new URL("../dates.js", import.meta.url)}";
-        process.stdout.write(formatDate("${date}"));`;
-    const options = { env: { TZ: timeZone }, encoding: "utf8" };
-    return execFileSync(process.execPath, ["--input-type=module", "--eval", script], options);
-};
+afterEach(() => vi.unstubAllEnvs());
 
 test.each(["Pacific/Pago_Pago", "Pacific/Kiritimati"])(
     "a calendar date keeps its day in %s",
     (zone) => {
-        expect(formatDateInZone("2027-03-01", zone)).toBe("Mar 1, 2027");
+        vi.stubEnv("TZ", zone);
+
+        expect(formatDate("2027-03-01")).toBe("Mar 1, 2027");
     },
 );
+
+test("a timestamp follows a change of time zone", () => {
+    vi.stubEnv("TZ", "Asia/Kathmandu");
+
+    expect(formatDateTime("2027-03-01T20:00:00Z")).toMatch(/^Mar 2, 2027, 1:45\sAM$/);
+});
 
 test("countDaysBetween inverts addCalendarDays", () => {
     const property = fc.property(fc.integer({ min: 1, max: 2_000 }), (dayCount) => {

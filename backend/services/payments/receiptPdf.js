@@ -1,5 +1,5 @@
 import { getCountryName } from "@cuebrief/domain/countries";
-import { formatDate } from "@cuebrief/domain/dates";
+import { formatDate, getUtcDate } from "@cuebrief/domain/dates";
 import { DESTINATIONS } from "@cuebrief/domain/destinations";
 import { formatCents } from "@cuebrief/domain/money";
 import {
@@ -14,8 +14,7 @@ import { findReceipt } from "../../models/receipts.js";
 import { addColumns, addHeading, addParagraph, addTable } from "../pdf/blocks.js";
 import { renderPdf } from "../pdf/document.js";
 
-// In UTC, so that a receipt reads the same whichever server renders it.
-const formatUtcDate = (timestamp) => formatDate(new Date(timestamp).toISOString().slice(0, 10));
+const formatUtcDate = (timestamp) => formatDate(getUtcDate(timestamp));
 
 const describeParty = ({ name, address, country, tax_id, support_email }) =>
     [

@@ -1,5 +1,5 @@
 import { buildDailySeries, listBreakdownMeasures, rankRegions } from "@cuebrief/domain/breakdowns";
-import { formatDate, formatPeriod } from "@cuebrief/domain/dates";
+import { formatDate, formatPeriod, getUtcDate } from "@cuebrief/domain/dates";
 import { DESTINATIONS, GOAL_LABELS } from "@cuebrief/domain/destinations";
 import { getMeasureLabel } from "@cuebrief/domain/measures";
 import {
@@ -19,13 +19,22 @@ const MAX_REGION_COUNT = 10;
 
 const joinLines = (...lines) => lines.filter(Boolean).join("\n");
 
+const addCorrection = (doc, report) => {
+    if (!report.corrected_at) return;
+    const text = describeCorrection({ ...report, corrected_at: getUtcDate(report.corrected_at) });
+    addParagraph(doc, text, "strong");
+};
+
 const addCampaignDetails = (doc, { campaign, published_at }) => {
     const release = [campaign.artist_name, campaign.release_name].filter(Boolean).join(" · ");
     const goal = `Goal: ${GOAL_LABELS[campaign.goal].toLowerCase()}`;
     addColumns(doc, [
         { label: "Campaign", text: joinLines(campaign.title, release) },
         { label: "Destination", text: joinLines(DESTINATIONS[campaign.destination].label, goal) },
-        { label: "Published", text: published_at ? formatDate(published_at) : "Not yet (draft)" },
+        {
+            label: "Published",
+            text: published_at ? formatDate(getUtcDate(published_at)) : "Not yet (draft)",
+        },
     ]);
 };
 
@@ -82,7 +91,7 @@ export const renderReportPdf = (report, business) => {
         footer: `Campaign report · ${report.campaign.reference}`,
     };
     return renderPdf(header, (doc) => {
-        if (report.corrected_at) addParagraph(doc, describeCorrection(report), "strong");
+        addCorrection(doc, report);
         addCampaignDetails(doc, report);
         addHighlights(doc, listHighlights(report));
         addDays(doc, report);
