@@ -37,8 +37,9 @@ const drawPageFrame = (doc, footer, pageLabel) => {
  * for every page. `drawContent(doc)` adds blocks to the pdfkit document, below the header.
  */
 export const renderPdf = async ({ issuer, title, subtitle, footer = "" }, drawContent) => {
-    // Imported on first use, so that a server that renders no PDF does not hold it in memory.
+    // Imported on first use, so that a server that renders no PDF does not hold them in memory.
     const { default: PDFDocument } = await import("pdfkit");
+    const { FONTS } = await import("./fonts.js");
     const doc = new PDFDocument({
         size: "A4",
         margins: MARGINS,
@@ -46,6 +47,7 @@ export const renderPdf = async ({ issuer, title, subtitle, footer = "" }, drawCo
         info: { Title: title, Author: issuer },
         bufferPages: true,
     });
+    for (const [name, font] of Object.entries(FONTS)) doc.registerFont(name, font);
     drawHeader(doc, { issuer, title, subtitle });
     drawContent(doc);
 

@@ -1,22 +1,15 @@
-import { createRequire } from "node:module";
 import { BRAND_COLORS } from "@cuebrief/domain/brand";
-
-const { resolve } = createRequire(import.meta.url);
-
-// Inter covers Latin, Greek and Cyrillic. A PDF's built-in fonts cover Western European text only.
-const REGULAR_FONT = resolve("@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf");
-const SEMIBOLD_FONT = resolve("@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf");
 
 // Inter has no emoji, and would print a placeholder box for each.
 const EMOJI = /\p{Emoji_Presentation}|\uFE0F|\u200D/gu;
 
 const TEXT_STYLES = {
-    brand: { font: SEMIBOLD_FONT, size: 13, color: BRAND_COLORS.primary },
-    title: { font: SEMIBOLD_FONT, size: 24, color: BRAND_COLORS.text },
-    heading: { font: SEMIBOLD_FONT, size: 13, color: BRAND_COLORS.text },
-    body: { font: REGULAR_FONT, size: 10.5, color: BRAND_COLORS.text },
-    strong: { font: SEMIBOLD_FONT, size: 10.5, color: BRAND_COLORS.text },
-    caption: { font: REGULAR_FONT, size: 9, color: BRAND_COLORS.textMuted },
+    brand: { font: "semibold", size: 13, color: BRAND_COLORS.primary },
+    title: { font: "semibold", size: 24, color: BRAND_COLORS.text },
+    heading: { font: "semibold", size: 13, color: BRAND_COLORS.text },
+    body: { font: "regular", size: 10.5, color: BRAND_COLORS.text },
+    strong: { font: "semibold", size: 10.5, color: BRAND_COLORS.text },
+    caption: { font: "regular", size: 9, color: BRAND_COLORS.textMuted },
 };
 
 const applyTextStyle = (doc, styleName) => {
