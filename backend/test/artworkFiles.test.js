@@ -100,8 +100,9 @@ describe("refusing an upload", () => {
     });
 
     test("answers 429 after 100 uploads in an hour", async ({ artist }) => {
-        for (let count = 0; count < 100; count++)
+        for (let count = 0; count < 100; count++) {
             await requestUpload(artist, null, Buffer.from("x"));
+        }
 
         expect((await requestUpload(artist, null, await createPng())).status).toBe(429);
     });

@@ -1,6 +1,7 @@
-import { expect, onTestFinished, vi } from "vitest";
+import { expect, vi } from "vitest";
 import { createApp } from "../app.js";
-import { readData } from "./support/factories.js";
+import { rejectWrites } from "./support/database.js";
+import { buildBrief, readData } from "./support/factories.js";
 import { test } from "./support/fixtures.js";
 
 test("malformed JSON answers 400 in the envelope", async ({ artist }) => {
@@ -21,14 +22,13 @@ test("an unknown API path answers 404 in the envelope", async ({ guest }) => {
     expect([status, body.success]).toEqual([404, false]);
 });
 
-test("an unexpected error answers 500 without its details", async ({ server, guest }) => {
-    await server.db.schema.renameTable("business_details", "renamed");
-    onTestFinished(() => server.db.schema.renameTable("renamed", "business_details"));
+test("an unexpected error answers 500 without its details", async ({ server, artist }) => {
+    await rejectWrites(server, "campaigns");
 
-    const { status, body } = await guest.get("/business");
+    const { status, body } = await artist.post("/campaigns", buildBrief());
 
     expect(status).toBe(500);
-    expect(JSON.stringify(body)).not.toContain("business_details");
+    expect(JSON.stringify(body)).not.toContain("campaigns");
 });
 
 test("the package list follows limit and cursor", async ({ guest }) => {

@@ -2,6 +2,7 @@ import { readFigures } from "@cuebrief/domain/figures";
 import fc from "fast-check";
 import { describe, expect } from "vitest";
 import { allocateCents } from "../services/imports/conversion.js";
+import { rejectWrites } from "./support/database.js";
 import { createCampaign } from "./support/factories.js";
 import { test as baseTest } from "./support/fixtures.js";
 import {
@@ -41,7 +42,7 @@ describe("confirming", () => {
     });
 
     test("makes no draft if a later write fails", async ({ server, staff, campaign }) => {
-        await server.db.raw("alter table ad_campaign_matches add check (false)");
+        await rejectWrites(server, "ad_campaign_matches");
         const choices = { matches: [{ key: "teaser", campaign_id: campaign.id }] };
 
         const { status } = await requestImport(

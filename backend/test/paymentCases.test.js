@@ -10,8 +10,13 @@ import {
     SUCCESS_CARD,
     startPayment,
 } from "./support/factories.js";
-import { rejectReceiptInsert, test } from "./support/paymentFixtures.js";
-import { chargeWithoutDelivery, fetchPayment, findLatestEvent } from "./support/payments.js";
+import { test } from "./support/paymentFixtures.js";
+import {
+    chargeWithoutDelivery,
+    fetchPayment,
+    findLatestEvent,
+    rejectReceiptInsert,
+} from "./support/payments.js";
 
 const expectPaid = async (artist, campaign, payment) => {
     expect(await fetchPayment(artist, payment)).toMatchObject({

@@ -6,12 +6,13 @@ import { CRONTAB } from "../jobs/tasks.js";
 import { findSweepCheckpoint, updateSweepCheckpoint } from "../models/sweepCheckpoint.js";
 import { sweepPayments } from "../services/payments/sweep.js";
 import { createCampaign, startPayment } from "./support/factories.js";
-import { rejectReceiptInsert, test } from "./support/paymentFixtures.js";
+import { test } from "./support/paymentFixtures.js";
 import {
     chargeWithoutDelivery,
     copyEvent,
     fetchPayment,
     findLatestEvent,
+    rejectReceiptInsert,
 } from "./support/payments.js";
 
 /** Makes a charge from `daysAgo` days ago, on a server whose last sweep was a week ago. */

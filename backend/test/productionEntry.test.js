@@ -1,4 +1,4 @@
-import { expect } from "vitest";
+import { expect, onTestFinished } from "vitest";
 import { createTemporaryDatabase, dropDatabase } from "../../dev/databases.js";
 import { LOOPBACK } from "../../dev/fakeServices.js";
 import { runWithConnection } from "../config/database.js";
@@ -10,25 +10,28 @@ import { startProcess } from "./support/processes.js";
 const ENTRY_ARGUMENTS = ["--import", "./backend/test/support/disableHttps.js", "backend/server.js"];
 
 const test = serverTest.extend({
-    /** `startEntry(overrides)` runs backend/server.js on one empty database. */
+    /** `startEntry(overrides)` runs backend/server.js with the settings of `server`. */
     startEntry: async ({ server }, provide) => {
-        const databaseUrl = await createTemporaryDatabase();
         const processes = [];
         const environment = {
             ...server.context.settings,
-            DATABASE_URL: databaseUrl,
             HOST: LOOPBACK,
             PORT: 0,
             LOG_LEVEL: "info",
         };
         await provide((overrides) => {
             processes.push(startProcess(ENTRY_ARGUMENTS, { ...environment, ...overrides }));
-            return { ...processes.at(-1), databaseUrl };
+            return processes.at(-1);
         });
         await Promise.all(processes.map(({ stop }) => stop("SIGKILL")));
-        await dropDatabase(databaseUrl);
     },
 });
+
+const createEmptyDatabase = async () => {
+    const databaseUrl = await createTemporaryDatabase();
+    onTestFinished(() => dropDatabase(databaseUrl));
+    return databaseUrl;
+};
 
 const connectToEntry = async (entry) => {
     const [, port] = await entry.waitForOutput(/"port":(\d+),"msg":"server started"/);
@@ -36,16 +39,20 @@ const connectToEntry = async (entry) => {
 };
 
 test("two servers that start at once on an empty database both serve", async ({ startEntry }) => {
-    const clients = await Promise.all([startEntry(), startEntry()].map(connectToEntry));
+    const settings = { DATABASE_URL: await createEmptyDatabase() };
+
+    const clients = await Promise.all(
+        [startEntry(settings), startEntry(settings)].map(connectToEntry),
+    );
 
     for (const client of clients) expect(await readData(client.get("/packages"))).toHaveLength(20);
 });
 
 test("a new database has no login", async ({ startEntry }) => {
-    const entry = startEntry();
-    await connectToEntry(entry);
+    const databaseUrl = await createEmptyDatabase();
+    await connectToEntry(startEntry({ DATABASE_URL: databaseUrl }));
 
-    const users = await runWithConnection(entry.databaseUrl, (db) => db.query("select from users"));
+    const users = await runWithConnection(databaseUrl, (db) => db.query("select from users"));
 
     expect(users.rowCount).toBe(0);
 });
@@ -63,11 +70,12 @@ test("invalid settings stop it with one list", async ({ startEntry }) => {
     ]);
 });
 
-test("SIGTERM lets a request in progress finish", async ({ startEntry }) => {
+test("SIGTERM lets a request in progress finish", async ({ server, startEntry }) => {
+    const { DATABASE_URL } = server.context.settings;
     const entry = startEntry();
     const client = await connectToEntry(entry);
 
-    const [response, { exitCode }] = await runWithConnection(entry.databaseUrl, async (db) => {
+    const [response, { exitCode }] = await runWithConnection(DATABASE_URL, async (db) => {
         await db.query("begin; lock table packages");
         const responsePromise = client.get("/packages").then();
         const countBlockedQueries = async () =>

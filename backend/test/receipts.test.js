@@ -1,7 +1,12 @@
 import { describe, expect } from "vitest";
 import { createCampaign, readData, SUCCESS_CARD, startPayment } from "./support/factories.js";
-import { rejectReceiptInsert, test } from "./support/paymentFixtures.js";
-import { chargeWithoutDelivery, createSucceededPayment, fetchPayment } from "./support/payments.js";
+import { test } from "./support/paymentFixtures.js";
+import {
+    chargeWithoutDelivery,
+    createSucceededPayment,
+    fetchPayment,
+    rejectReceiptInsert,
+} from "./support/payments.js";
 import { readPdfText } from "./support/pdf.js";
 
 const PROFILE = { billing_name: "Quill Records", country: "DE", tax_id: "DE123456789" };

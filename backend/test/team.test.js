@@ -1,4 +1,5 @@
 import { describe, expect } from "vitest";
+import { lockCampaign, updateAssignee } from "../models/campaigns.js";
 import { listActiveAdmins } from "../models/users.js";
 import { setAdminFlag } from "../services/team.js";
 import { fetchResetCode, isSignedIn, requestSignIn, submitResetCode } from "./support/accounts.js";
@@ -63,6 +64,27 @@ describe("deactivation", () => {
         await requestDeactivation(admin, staff);
 
         expect(await server.db("campaigns").pluck("assignee_id")).toEqual([null]);
+    });
+
+    test("does not deadlock with a transaction that locks several campaigns", async ({
+        server,
+        admin,
+        staff,
+        artist,
+    }) => {
+        const campaigns = [await createCampaign(artist), await createCampaign(artist)];
+        const [firstId, secondId] = campaigns.map(({ id }) => id).sort();
+        // Stores the rows in descending id order, which is the order of a plain update.
+        for (const id of [secondId, firstId]) await updateAssignee(server.db, id, staff.user.id);
+
+        const { status } = await sendDuringTransaction(
+            server,
+            requestDeactivation(admin, staff),
+            (trx) => lockCampaign(trx, firstId),
+            (trx) => lockCampaign(trx, secondId),
+        );
+
+        expect(status).toBe(200);
     });
 
     test("is undone by reactivation, except for the old sessions", async ({

@@ -15,8 +15,26 @@ export const readSnapshot = async (db) => {
     return snapshot;
 };
 
+const removeInjectedFaults = async (db) => {
+    const faults = await db("pg_constraint")
+        .where({ conname: "injected_fault" })
+        .select(db.raw("conrelid::regclass as table_name"));
+    for (const { table_name } of faults) {
+        await db.raw("alter table ?? drop constraint injected_fault", [table_name]);
+    }
+};
+
+/** Fails each write of a row that matches the SQL `condition`. Returns a function that undoes it. */
+export const rejectWrites = async ({ db }, tableName, condition = "true") => {
+    await db.raw(`alter table ?? add constraint injected_fault check (not (${condition}))`, [
+        tableName,
+    ]);
+    return () => removeInjectedFaults(db);
+};
+
 /** Restores a new database's `snapshot`, which is far cheaper than creating another database. */
 export const restoreSnapshot = async (db, snapshot) => {
+    await removeInjectedFaults(db);
     // Within one statement, foreign keys are checked only after every table is empty.
     const deletions = snapshot.map(
         ({ tableName }, index) => `deletion_${index} as (delete from ${tableName})`,
@@ -42,9 +60,9 @@ export const listTablesContaining = async ({ db }, text) => {
 
 /**
  * Runs `write(trx)`, sends `request`, and commits once the request waits for a lock that `trx`
- * holds. Returns the response.
+ * holds. `beforeCommit(trx)` runs while it waits. Returns the response.
  */
-export const sendDuringTransaction = async ({ db }, request, write) => {
+export const sendDuringTransaction = async ({ db }, request, write, beforeCommit) => {
     const conditions = { datname: db.raw("current_database()"), wait_event_type: "Lock" };
     let responsePromise;
     await db.transaction(async (trx) => {
@@ -54,6 +72,7 @@ export const sendDuringTransaction = async ({ db }, request, write) => {
         while (!blockedQuery && !request.response) {
             blockedQuery = await db("pg_stat_activity").where(conditions).first();
         }
+        await beforeCommit?.(trx);
     });
     return responsePromise;
 };

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { rejectWrites } from "./database.js";
 import {
     createCampaign,
     payForCampaign,
@@ -39,3 +40,7 @@ export const chargeAlteredIntent = async (server, artist, campaign, intentChange
 };
 
 export const copyEvent = (event, changes) => ({ ...event, id: `evt_${randomUUID()}`, ...changes });
+
+/** Makes the last write of a charge fail for `payment`. Returns a function that undoes this. */
+export const rejectReceiptInsert = (server, payment) =>
+    rejectWrites(server, "receipts", `payment_id = '${payment.id}'`);
