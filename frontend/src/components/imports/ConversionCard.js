@@ -7,7 +7,7 @@ import DollarField from "../forms/DollarField";
 import SectionCard from "../layout/SectionCard";
 
 const CONVERSION_OPTIONS = [
-    { value: "amount", label: "Dollar amount" },
+    { value: "amount", label: "Total" },
     { value: "rate", label: "Exchange rate" },
 ];
 

@@ -11,9 +11,9 @@ import TintedChip from "../common/TintedChip";
 const listFacts = ({ platform, period_start, period_end, currency, data_rows }) =>
     [
         AD_PLATFORM_LABELS[platform],
-        period_start && formatPeriod(period_start, period_end),
         currency,
         formatCount(data_rows, "row"),
+        period_start && formatPeriod(period_start, period_end),
     ].filter(Boolean);
 
 const FileCard = ({ asset, preview, onChange }) => (

@@ -17,7 +17,7 @@ const ImportFooter = ({ preview, hasInvalidDetails, confirmation }) => {
     const isWide = useIsWide();
     const drafts = preview.data.drafts.filter(({ action }) => action !== "none");
     const [blocker] = [
-        hasInvalidDetails && "Correct the field marked in red.",
+        hasInvalidDetails && "Some fields above need fixing.",
         ...Object.values(preview.data.blockers),
         drafts.length === 0 && "Everything in this file has already been imported.",
     ].filter(Boolean);

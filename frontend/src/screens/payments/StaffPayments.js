@@ -46,7 +46,7 @@ const StaffPayments = () => {
                 renderItem={renderEntry}
                 header={
                     <>
-                        <PaymentAlertsCard />
+                        {!entries.isLoadingError && <PaymentAlertsCard />}
                         <PeriodPicker selection={selection} onChange={setSelection} />
                         {entries.data && periodSummary}
                     </>

@@ -31,7 +31,7 @@ const describeDrafts = ({ data: reports, hasNextPage }) => {
 
 const SelectionBar = ({ selection: { selectedIds, isAllSelected, toggleAll } }) => (
     <View style={sharedStyles.row}>
-        <View style={sharedStyles.fill}>
+        <View style={styles.selectAll}>
             <OptionRow
                 role="checkbox"
                 label="Select all"
@@ -105,11 +105,7 @@ const ReportDrafts = ({ navigation }) => {
                         title="No drafts to publish"
                         message="Import an ad platform's export, or open a campaign in the queue to type a report."
                     >
-                        <ActionButton
-                            label="Import an export"
-                            needsConnection
-                            onPress={openImport}
-                        />
+                        <ActionButton label="Import a file" needsConnection onPress={openImport} />
                     </EmptyState>
                 }
             />
@@ -123,6 +119,8 @@ const ReportDrafts = ({ navigation }) => {
 export default ReportDrafts;
 
 const styles = StyleSheet.create({
+    // Aligns with the cards' checkboxes.
+    selectAll: { flex: 1, marginLeft: spacing.sm + spacing.xs },
     toolbar: { borderBottomColor: colors.border, borderBottomWidth: 1 },
     toolbarContent: { paddingVertical: spacing.sm },
 });
