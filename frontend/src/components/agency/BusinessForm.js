@@ -2,14 +2,11 @@ import { MAX_POLICY_LENGTH } from "@cuebrief/domain/schemas/agency";
 import { useEffect } from "react";
 import { useToast } from "../../context/ToastContext";
 import { useBusinessForm } from "../../hooks/agency";
-import ActionButton from "../common/ActionButton";
 import Caption from "../common/Caption";
-import ErrorNotice from "../feedback/ErrorNotice";
-import OfflineHint from "../feedback/OfflineHint";
 import DiscardGuard from "../forms/DiscardGuard";
 import EmailField from "../forms/EmailField";
+import FormFooter from "../forms/FormFooter";
 import TextField from "../forms/TextField";
-import ButtonRow from "../layout/ButtonRow";
 import ScrollScreen from "../layout/ScrollScreen";
 import SectionCard from "../layout/SectionCard";
 
@@ -26,23 +23,7 @@ const BusinessForm = ({ title, details }) => {
     useEffect(() => reset(details, { keepDirtyValues: true }), [reset, details]);
 
     return (
-        <ScrollScreen
-            title={title}
-            footer={
-                <>
-                    <ErrorNotice error={form.error} />
-                    <ButtonRow>
-                        <ActionButton
-                            label="Save"
-                            needsConnection
-                            isBusy={form.isSaving}
-                            onPress={form.submit}
-                        />
-                    </ButtonRow>
-                    <OfflineHint action="save" />
-                </>
-            }
-        >
+        <ScrollScreen title={title} footer={<FormFooter form={form} />}>
             <SectionCard>
                 <Caption variant="bodyMedium">
                     Artists see these on receipts, in emails, and in the terms and privacy screens.
@@ -55,6 +36,7 @@ const BusinessForm = ({ title, details }) => {
                     name="support_email"
                     label="Support email"
                     hint="Replies to your emails go here."
+                    autoComplete="off"
                 />
                 <TextField
                     form={form}

@@ -2,16 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useReportForm } from "../../hooks/reports";
 import { useDraft } from "../../hooks/useDraft";
-import ActionButton from "../common/ActionButton";
-import ErrorNotice from "../feedback/ErrorNotice";
-import OfflineHint from "../feedback/OfflineHint";
+import FormFooter from "../forms/FormFooter";
 import RestoredDraftNotice from "../forms/RestoredDraftNotice";
-import ButtonRow from "../layout/ButtonRow";
 import ScrollScreen from "../layout/ScrollScreen";
 import CorrectionButton from "./CorrectionButton";
 import ReportFields from "./ReportFields";
-
-const INVALID_FORM_ERROR = { message: "Some fields above need fixing." };
 
 const ReportForm = ({ title, campaign, report, initialValues, storedValues, storeValues }) => {
     const navigation = useNavigation();
@@ -25,8 +20,7 @@ const ReportForm = ({ title, campaign, report, initialValues, storedValues, stor
             navigation.popTo("ReportView", { id });
         },
     });
-    const { subscribe, formState } = form;
-    const hasFieldErrors = Object.keys(formState.errors).length > 0;
+    const { subscribe } = form;
 
     useEffect(() => {
         const storeChanges = ({ values }) =>
@@ -44,22 +38,13 @@ const ReportForm = ({ title, campaign, report, initialValues, storedValues, stor
             title={title}
             subtitle={`${campaign.reference} · ${campaign.title}`}
             footer={
-                <>
-                    <ErrorNotice error={hasFieldErrors ? INVALID_FORM_ERROR : form.error} />
-                    <ButtonRow>
-                        {report?.status === "published" ? (
-                            <CorrectionButton form={form} />
-                        ) : (
-                            <ActionButton
-                                label="Save draft"
-                                needsConnection
-                                isBusy={form.isSaving}
-                                onPress={form.submit}
-                            />
-                        )}
-                    </ButtonRow>
-                    <OfflineHint action="save" />
-                </>
+                <FormFooter
+                    form={form}
+                    submitLabel="Save draft"
+                    submitButton={
+                        report?.status === "published" && <CorrectionButton form={form} />
+                    }
+                />
             }
         >
             {isRestored && <RestoredDraftNotice onStartOver={discardChanges} />}
