@@ -27,7 +27,7 @@ const AlertRow = ({ alert }) => {
     );
 };
 
-/** Open disputes and unexpected charges from any period. Renders nothing if there are none. */
+/** Open payment alerts from any period. Renders nothing if there are none. */
 const PaymentAlertsCard = () => {
     const alerts = usePaymentAlerts();
     if (!alerts.data?.length && !alerts.isLoadingError) return null;

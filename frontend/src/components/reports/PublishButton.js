@@ -23,17 +23,17 @@ const PublishDialog = ({ reportIds, onClose }) => {
     );
 };
 
-const PublishButton = ({ label, reportIds }) => {
+const PublishButton = ({ reportIds, ...buttonProps }) => {
     // A copy, so that a refresh behind the dialog cannot change what is being confirmed.
     const [pendingIds, setPendingIds] = useState(null);
 
     return (
         <>
             <ActionButton
-                label={label}
                 needsConnection
                 disabled={reportIds.length === 0}
                 onPress={() => setPendingIds(reportIds)}
+                {...buttonProps}
             />
             {pendingIds && (
                 <PublishDialog reportIds={pendingIds} onClose={() => setPendingIds(null)} />

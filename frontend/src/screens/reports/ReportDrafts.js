@@ -40,11 +40,8 @@ const SelectionBar = ({ selection: { selectedIds, isAllSelected, toggleAll } }) 
             />
         </View>
         <PublishButton
-            label={
-                selectedIds.length > 0
-                    ? `Publish ${formatCount(selectedIds.length, "draft")}`
-                    : "Publish"
-            }
+            label={selectedIds.length > 0 ? `Publish ${selectedIds.length}` : "Publish"}
+            accessibilityLabel={`Publish ${formatCount(selectedIds.length, "draft")}`}
             reportIds={selectedIds}
         />
     </View>
