@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { formatDay } from "./dates.js";
 import { formatCount } from "./numbers.js";
 import { getRunDay } from "./schedule.js";
@@ -5,8 +6,6 @@ import { isAwaitingPayment, LIVE_STATUSES } from "./statuses.js";
 
 export const STARTING_SOON_DAYS = 7;
 export const REPORT_INTERVAL_DAYS = 7;
-
-const MINUTE_MS = 60_000;
 
 export const QUEUE_VIEW_LABELS = {
     mine: "Mine",
@@ -22,7 +21,7 @@ export const QUEUE_VIEW_IDS = Object.keys(QUEUE_VIEW_LABELS);
 
 /** Formats the time since `timestamp` in its largest whole unit: "5 min", "3 h" or "2 days". */
 export const formatWait = (timestamp, now = Date.now()) => {
-    const minuteCount = Math.max(1, Math.floor((now - new Date(timestamp)) / MINUTE_MS));
+    const minuteCount = Math.max(1, Math.floor((now - new Date(timestamp)) / millisecondsInMinute));
     const hourCount = Math.floor(minuteCount / 60);
     if (hourCount === 0) return `${minuteCount} min`;
     return hourCount < 24 ? `${hourCount} h` : formatCount(Math.floor(hourCount / 24), "day");

@@ -1,10 +1,9 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { addCalendarDays } from "./dates.js";
-
-const DAY_MS = 24 * 60 * 60 * 1_000;
 
 /** Counts 24-hour periods from launch, starting at 1, so that every time zone sees the same day. */
 export const getRunDay = (campaign, now = Date.now()) =>
-    Math.max(0, Math.floor((now - new Date(campaign.started_at)) / DAY_MS)) + 1;
+    Math.max(0, Math.floor((now - new Date(campaign.started_at)) / millisecondsInDay)) + 1;
 
 export const getPlannedEndDate = (campaign) =>
     addCalendarDays(campaign.started_at, campaign.duration_days);

@@ -48,13 +48,13 @@ describe("a damaged CSV", () => {
 
     test("is read or refused, and never throws another error", async () => {
         const text = `Report\n1 May 2026 - 9 May 2026\nDay,${HEADER}\n2026-05-02,A,"1,000",2.50\n,Total,9,1`;
-        const junkArbitrary = fc.string({ unit: fc.constantFrom(...'",;\n\0.-9eé') });
+        const insertionArbitrary = fc.string({ unit: fc.constantFrom(...'",;\n\0.-9eé') });
         const property = fc.asyncProperty(
             fc.nat(text.length),
             fc.nat(9),
-            junkArbitrary,
-            async (index, length, junk) => {
-                const damagedText = text.slice(0, index) + junk + text.slice(index + length);
+            insertionArbitrary,
+            async (index, length, insertion) => {
+                const damagedText = text.slice(0, index) + insertion + text.slice(index + length);
 
                 const result = await parseLines([damagedText]).catch((error) => error);
 

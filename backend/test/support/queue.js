@@ -1,10 +1,9 @@
+import { millisecondsInHour } from "date-fns/constants";
 import { readData } from "./factories.js";
-
-const HOUR_MS = 60 * 60 * 1_000;
 
 export const NEW_LINK = "https://youtu.be/9bZkp7q19f0";
 
-export const getTimeHoursAgo = (hourCount) => new Date(Date.now() - hourCount * HOUR_MS);
+export const getTimeHoursAgo = (hourCount) => new Date(Date.now() - hourCount * millisecondsInHour);
 
 /** Moves the time of the campaign's last transition, and its launch if it has one, into the past. */
 export const backdateStatus = (server, campaign, hourCount) => {
