@@ -1,4 +1,4 @@
-import { isClosedUnpaid } from "@cuebrief/domain/payments";
+import { ALREADY_CHARGED_MESSAGE, isClosedUnpaid } from "@cuebrief/domain/payments";
 import { useQueryClient } from "@tanstack/react-query";
 import * as Haptics from "expo-haptics";
 import { useState } from "react";
@@ -36,7 +36,10 @@ export const useCheckout = ({ onPaid }) => {
     const startMutation = useStartPayment({
         onMutate: () => setState({ phase: "review" }),
         onSuccess: (nextAttempt) => setState({ phase: "collecting", attempt: nextAttempt }),
-        onError: (error) => showErrorNotice(describeStartError(error)),
+        onError: (error) => {
+            if (error.message === ALREADY_CHARGED_MESSAGE) setPhase("processing");
+            else showErrorNotice(describeStartError(error));
+        },
     });
     const abandonMutation = useAbandonPayment(attempt?.payment.id);
 

@@ -1,6 +1,8 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 export const useDisclosure = () => {
     const [isOpen, setIsOpen] = useState(false);
-    return { isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false) };
+    const open = useCallback(() => setIsOpen(true), []);
+    const close = useCallback(() => setIsOpen(false), []);
+    return { isOpen, open, close };
 };

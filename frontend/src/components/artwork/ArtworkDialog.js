@@ -1,13 +1,17 @@
 import { formatNumber } from "@cuebrief/domain/numbers";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import ActionButton from "../common/ActionButton";
 import Caption from "../common/Caption";
 import DownloadButton from "../common/DownloadButton";
 import ModalDialog from "../dialogs/ModalDialog";
+import ErrorNotice from "../feedback/ErrorNotice";
 import ArtworkImage from "./ArtworkImage";
 
 /** Shows `image` at full size. Its download is named `fileStem` plus the format's extension. */
 const ArtworkDialog = ({ image, title, fileStem, onClose }) => {
+    // Shown here, because a toast would be behind the dialog.
+    const [downloadError, setDownloadError] = useState(null);
     const path = `/artwork/${image.id}`;
     const format = image.content_type.replace("image/", "");
 
@@ -19,6 +23,7 @@ const ArtworkDialog = ({ image, title, fileStem, onClose }) => {
                 <DownloadButton
                     key="download"
                     label="Download"
+                    onError={setDownloadError}
                     path={path}
                     fileName={`${fileStem}.${format}`}
                 />,
@@ -35,6 +40,7 @@ const ArtworkDialog = ({ image, title, fileStem, onClose }) => {
                 {format.toUpperCase()}, {formatNumber(image.width)} × {formatNumber(image.height)}{" "}
                 pixels
             </Caption>
+            <ErrorNotice error={downloadError} />
         </ModalDialog>
     );
 };

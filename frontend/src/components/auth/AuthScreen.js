@@ -27,14 +27,15 @@ const AuthScreen = ({ title, description, children }) => {
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.frame}>
             {isFocused && <StatusBar style="light" />}
+            <SafeAreaView edges={["top"]} style={styles.statusBar} />
             <ScrollView
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.content, isWide && styles.wideContent]}
             >
                 <LinearGradient {...gradient} style={isWide && styles.widePanel}>
-                    <SafeAreaView edges={["top"]} style={styles.column}>
+                    <View style={styles.column}>
                         <ProductIntro />
-                    </SafeAreaView>
+                    </View>
                 </LinearGradient>
                 <SafeAreaView edges={["bottom"]} style={isWide && styles.widePanel}>
                     <View style={styles.column}>
@@ -65,6 +66,7 @@ export default AuthScreen;
 
 const styles = StyleSheet.create({
     frame: { flex: 1, backgroundColor: colors.surface },
+    statusBar: { backgroundColor: colors.primary },
     content: { flexGrow: 1 },
     wideContent: { flexDirection: "row" },
     widePanel: { flex: 1, justifyContent: "center" },

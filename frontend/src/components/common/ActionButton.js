@@ -30,6 +30,7 @@ const ActionButton = ({
             theme={isDestructive ? DESTRUCTIVE_THEME : undefined}
             onPress={() => onPress()}
             style={[styles.button, mode !== "text" && styles.bordered, style]}
+            maxFontSizeMultiplier={1.5}
             contentStyle={styles.content}
             {...buttonProps}
         >

@@ -8,7 +8,12 @@ const MAX_COUNT = 99;
 const CountBadge = ({ count, style }) =>
     count > 0 && (
         <View style={[styles.badge, style]}>
-            <Text variant="labelSmall" numberOfLines={1} style={sharedStyles.onGradientText}>
+            <Text
+                variant="labelSmall"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={sharedStyles.onGradientText}
+            >
                 {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
             </Text>
         </View>

@@ -5,11 +5,11 @@ import { saveFile } from "../../utils/saveFile";
 import ActionButton from "./ActionButton";
 
 /** Fetches the file at the API's `path`, then shares it on a phone or downloads it on the web. */
-const DownloadButton = ({ path, params, fileName, ...buttonProps }) => {
+const DownloadButton = ({ path, params, fileName, onError, ...buttonProps }) => {
     const showToast = useToast();
     const download = useMutation({
         mutationFn: async () => saveFile({ ...(await api.getFile(path, params)), fileName }),
-        onError: (error) => showToast(error.message),
+        onError: onError ?? ((error) => showToast(error.message)),
     });
 
     return (

@@ -7,6 +7,7 @@ const ProgressTrack = ({ label, fraction, isOnGradient = false }) => {
 
     return (
         <View
+            accessible
             role="progressbar"
             aria-label={label}
             aria-valuemin={0}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { sharedStyles } from "../../theme/sharedStyles";
 import { radii, spacing, tones } from "../../theme/tokens";
 import Icon from "../common/Icon";
@@ -13,6 +14,7 @@ const ICONS_BY_TONE = {
 /** A tinted message. `children` are its buttons. */
 const Notice = ({ tone = "primary", icon = ICONS_BY_TONE[tone], title, message, children }) => {
     const { background, text: color } = tones[tone];
+    useAnnouncement(tone === "danger" && message);
 
     return (
         <View

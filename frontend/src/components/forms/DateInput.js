@@ -1,5 +1,6 @@
 import { convertToDate, formatDate, formatIsoDate, getToday } from "@cuebrief/domain/dates";
 import DateTimePicker from "@react-native-community/datetimepicker";
+import { useCallback } from "react";
 import { Platform } from "react-native";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { colors } from "../../theme/tokens";
@@ -16,10 +17,14 @@ const DateInput = ({ label, value, minimumDate, hasError, onChange }) => {
         picker.open();
     };
 
-    const selectDate = (_event, date) => {
-        picker.close();
-        onChange(formatIsoDate(date));
-    };
+    // On Android, a new callback resets the open calendar.
+    const selectDate = useCallback(
+        (_event, date) => {
+            picker.close();
+            onChange(formatIsoDate(date));
+        },
+        [picker.close, onChange],
+    );
 
     return (
         <>

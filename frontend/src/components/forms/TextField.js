@@ -23,6 +23,9 @@ const TextField = ({ form, name, label, hint, characterLimit, ...inputProps }) =
                 value={field.value}
                 onChangeText={field.onChange}
                 onBlur={field.onBlur}
+                // iOS scrolls a multiline input above the keyboard only if it does not scroll itself.
+                scrollEnabled={inputProps.multiline ? false : undefined}
+                submitBehavior={inputProps.enterKeyHint === "next" ? "submit" : undefined}
                 {...inputProps}
             />
         </FieldFrame>

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDocumentTitle } from "../../hooks/useDocumentTitle";
 import { useGoBack } from "../../hooks/useGoBack";
 import { sharedStyles } from "../../theme/sharedStyles";
@@ -17,11 +17,16 @@ const TAB_SCREEN_EDGES = ["top", "left", "right"];
  */
 const Screen = ({ title, subtitle, actions, query, footer, isWide, children }) => {
     const isTabScreen = useNavigation().getState().type === "tab";
+    const insets = useSafeAreaInsets();
     const goBack = useGoBack();
     useDocumentTitle(title);
 
     return (
-        <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={isTabScreen ? 0 : -insets.bottom}
+            style={styles.frame}
+        >
             <SafeAreaView
                 edges={isTabScreen ? TAB_SCREEN_EDGES : undefined}
                 style={sharedStyles.fill}

@@ -1,4 +1,3 @@
-import { ALREADY_CHARGED_MESSAGE } from "@cuebrief/domain/payments";
 import { isAwaitingPayment } from "@cuebrief/domain/statuses";
 import { Suspense, use } from "react";
 import QueryScreen from "../../components/layout/QueryScreen";
@@ -18,8 +17,7 @@ const Checkout = ({ navigation, route }) => {
         if (navigation.isFocused()) navigation.popTo("CampaignDetail", { id });
     };
     const { phase, attempt, ...checkout } = useCheckout({ onPaid: returnToDetail });
-    const isProcessing =
-        phase === "processing" || checkout.notice?.message === ALREADY_CHARGED_MESSAGE;
+    const isProcessing = phase === "processing";
     const campaignQuery = useCampaign(id, { isPolling: isProcessing });
     const business = useBusinessDetails();
     const PaymentSheet = use(PaymentSheetContext);
