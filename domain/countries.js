@@ -4,6 +4,9 @@ export const COUNTRY_CODES = Object.keys(countries);
 
 export const getCountryName = (code) => countries[code].name;
 
+// localeCompare builds a collator on each call in Hermes, which is slow.
+const nameCollator = new Intl.Collator("en");
+
 const normalizeName = (name) =>
     name
         .normalize("NFD")
@@ -29,6 +32,6 @@ export const searchCountries = (text) => {
         rank: rankCountry(code, query),
     }))
         .filter(({ rank }) => rank >= 0)
-        .sort((a, b) => a.rank - b.rank || a.name.localeCompare(b.name, "en"))
+        .sort((a, b) => a.rank - b.rank || nameCollator.compare(a.name, b.name))
         .map(({ code }) => code);
 };

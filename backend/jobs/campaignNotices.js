@@ -26,12 +26,12 @@ const STATUS_MAILS = {
 };
 
 const notifyOwner = async (context, campaignId, { headline, paragraphs, isEssential }) => {
-    const { user_id, title, reference } = await findCampaign(context.db, campaignId);
+    const { user_id, title } = await findCampaign(context.db, campaignId);
     await sendNotice(context, user_id, {
         subject: `${headline}: ${title}`,
         paragraphs: paragraphs.filter(Boolean),
         link: {
-            label: `View campaign ${reference}`,
+            label: "Open the campaign",
             path: buildScreenPath("CampaignDetail", campaignId),
         },
         isEssential,

@@ -16,7 +16,7 @@ const describeBurst = ({ campaign_title, reference, owner_name }, readerRole) =>
           }
         : {
               subject: `Needs a reply: “${campaign_title}” (${reference})`,
-              introduction: `${owner_name} is waiting for a reply about “${campaign_title}”.`,
+              introduction: `${owner_name} is waiting for a reply.`,
           };
 
 /** Closes `burst` and enqueues its mail, unless a read or a reply has already closed it. */

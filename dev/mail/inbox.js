@@ -20,6 +20,7 @@ export const startMailInbox = async ({ host, httpPort, smtpPort }) => {
     const smtpServer = new SMTPServer({
         disabledCommands: ["AUTH", "STARTTLS"],
         disableReverseLookup: true,
+        greetingDelay: 0,
         onConnect: (_session, callback) => {
             callback(controls.isAccepting ? null : new Error("Simulated outage"));
         },

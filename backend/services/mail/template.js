@@ -11,7 +11,7 @@ const STYLES = {
     code: "font-size:30px;font-weight:700;letter-spacing:4px",
     button: `display:inline-block;padding:12px 24px;border-radius:8px;background:${primary};color:${surface};font-weight:600;text-decoration:none`,
     footnote: `margin:24px 0 0;color:${textMuted};font-size:14px`,
-    footer: `max-width:520px;margin:16px auto;color:${textMuted};font-size:13px`,
+    footer: `max-width:520px;margin:16px auto;padding:0 24px;color:${textMuted};font-size:13px`,
 };
 
 const renderLines = (lines) => escapeHtml(lines).replaceAll("\n", "<br>");

@@ -57,7 +57,7 @@ const ReportsCard = ({ campaign }) => {
                 }
             </QueryState>
             <ShowMoreButton query={reportsQuery} />
-            {isStaff && !UNPAID_STATUSES.includes(campaign.status) && (
+            {isStaff && ![...UNPAID_STATUSES, "rejected"].includes(campaign.status) && (
                 <ButtonRow>
                     <ActionButton
                         mode="outlined"

@@ -31,6 +31,8 @@ const UnspentBudgetDialog = ({ campaign, isStopping = false, children, ...dialog
     const budget = useBudget(campaign.id);
     const { data: business } = useBusinessDetails();
 
+    // No loading dialog, because iOS can refuse a modal that replaces another.
+    if (budget.isLoading) return null;
     if (!hasVisibleData(budget)) {
         return (
             <ModalDialog

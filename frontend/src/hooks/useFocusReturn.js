@@ -1,0 +1,2 @@
+/** A phone's Modal restores focus itself. */
+export const useFocusReturn = () => {};
