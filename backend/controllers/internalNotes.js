@@ -1,5 +1,6 @@
 import { insertInternalNote, listInternalNotes } from "../models/internalNotes.js";
 import { sendCreated, sendPage } from "./envelope.js";
+import { deriveRecordId } from "./recordId.js";
 
 // @route   GET /api/staff/campaigns/:id/internal-notes
 // @access  Staff
@@ -11,6 +12,7 @@ export const getInternalNotes = async (req, res) => {
 // @access  Staff
 export const createInternalNote = async (req, res) => {
     const note = await insertInternalNote(req.app.locals.db, {
+        id: deriveRecordId(req),
         campaign_id: req.campaign.id,
         author_id: req.user.id,
         text: req.body.text,

@@ -12,6 +12,7 @@ import { renderReportPdf } from "../services/reports/pdf.js";
 import { publishReports } from "../services/reports/publishing.js";
 import { sendFile } from "./download.js";
 import { sendCreated, sendData, sendPage } from "./envelope.js";
+import { deriveRecordId } from "./recordId.js";
 
 // @route   GET /api/campaigns/:id/budget
 // @access  Owner or staff
@@ -54,7 +55,9 @@ export const getDrafts = async (req, res) => {
 // @route   POST /api/staff/campaigns/:id/reports
 // @access  Staff
 export const createDraft = async (req, res) => {
-    sendCreated(res, await saveDraftReport(req.app.locals, req.campaign, req.body));
+    const fields = { ...req.body, id: deriveRecordId(req) };
+    await saveDraftReport(req.app.locals, req.campaign, fields);
+    sendCreated(res, await findReport(req.app.locals.db, fields.id, req.user));
 };
 
 // @route   PUT /api/staff/reports/:id

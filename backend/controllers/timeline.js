@@ -2,6 +2,7 @@ import { listTimelineEvents } from "../models/timelineEvents.js";
 import { applyStaffTransition, correctRefundDue } from "../services/staffTransitions.js";
 import { saveStaffNote } from "../services/timeline.js";
 import { sendCreated, sendData, sendPage } from "./envelope.js";
+import { deriveRecordId } from "./recordId.js";
 
 // @route   GET /api/campaigns/:id/timeline
 // @access  Owner or staff
@@ -27,5 +28,6 @@ export const editRefundDue = async (req, res) => {
 // @access  Staff
 export const createTimelineNote = async (req, res) => {
     const { app, campaign, user, body } = req;
-    sendCreated(res, await saveStaffNote(app.locals, campaign.id, user.id, body));
+    const note = { id: deriveRecordId(req), text: body.text, authorId: user.id };
+    sendCreated(res, await saveStaffNote(app.locals, campaign.id, note));
 };

@@ -5,8 +5,9 @@ const NEWEST_FIRST = {
     columns: { "internal_notes.created_at": "timestamptz", "internal_notes.id": "uuid" },
 };
 
+/** Returns the existing note if `fields.id` is already in use. */
 export const insertInternalNote = async (db, fields) => {
-    const [note] = await db("internal_notes").insert(fields, "*");
+    const [note] = await db("internal_notes").insert(fields, "*").onConflict("id").merge(["id"]);
     return note;
 };
 

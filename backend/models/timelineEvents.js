@@ -2,8 +2,9 @@ import { selectPage } from "./paging.js";
 
 const OLDEST_FIRST = { direction: "asc", columns: { sequence_number: "bigint" } };
 
+/** Returns the existing event if `fields.id` is already in use. */
 export const insertTimelineEvent = async (db, fields) => {
-    const [event] = await db("timeline_events").insert(fields, "*");
+    const [event] = await db("timeline_events").insert(fields, "*").onConflict("id").merge(["id"]);
     return event;
 };
 

@@ -1,4 +1,4 @@
-import { pageQuerySchema } from "@cuebrief/domain/schemas/fields";
+import { idempotencyHeadersSchema, pageQuerySchema } from "@cuebrief/domain/schemas/fields";
 import { noteSchema } from "@cuebrief/domain/schemas/timeline";
 import * as internalNotes from "../controllers/internalNotes.js";
 import { campaignResource } from "./resources.js";
@@ -19,6 +19,7 @@ export default [
         summary: "Add a note that only staff see",
         access: "staff",
         resource: campaignResource,
+        headers: idempotencyHeadersSchema,
         body: noteSchema,
         handler: internalNotes.createInternalNote,
     },

@@ -1,4 +1,4 @@
-import { pageQuerySchema } from "@cuebrief/domain/schemas/fields";
+import { idempotencyHeadersSchema, pageQuerySchema } from "@cuebrief/domain/schemas/fields";
 import {
     publishReportsSchema,
     reportNotesSchema,
@@ -70,6 +70,7 @@ export default [
         summary: "Create a draft report",
         access: "staff",
         resource: campaignResource,
+        headers: idempotencyHeadersSchema,
         body: reportSchema,
         handler: reports.createDraft,
     },

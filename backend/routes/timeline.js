@@ -1,4 +1,4 @@
-import { pageQuerySchema } from "@cuebrief/domain/schemas/fields";
+import { idempotencyHeadersSchema, pageQuerySchema } from "@cuebrief/domain/schemas/fields";
 import { noteSchema, refundDueSchema, transitionSchema } from "@cuebrief/domain/schemas/timeline";
 import * as timeline from "../controllers/timeline.js";
 import { campaignResource } from "./resources.js";
@@ -37,6 +37,7 @@ export default [
         summary: "Add a timeline note that the artist sees",
         access: "staff",
         resource: campaignResource,
+        headers: idempotencyHeadersSchema,
         body: noteSchema,
         handler: timeline.createTimelineNote,
     },

@@ -42,9 +42,10 @@ export const changeCampaignStatus = async (
 };
 
 /** Adds a note that the artist sees, and moves the campaign to the top of their list. */
-export const addTimelineNote = async (trx, campaignId, { text, authorId = null }) => {
+export const addTimelineNote = async (trx, campaignId, { id, text, authorId = null }) => {
     await updateCampaign(trx, campaignId, {});
     return insertTimelineEvent(trx, {
+        id,
         campaign_id: campaignId,
         kind: "note",
         text,
@@ -52,5 +53,5 @@ export const addTimelineNote = async (trx, campaignId, { text, authorId = null }
     });
 };
 
-export const saveStaffNote = ({ db }, campaignId, staffId, { text }) =>
-    db.transaction((trx) => addTimelineNote(trx, campaignId, { text, authorId: staffId }));
+export const saveStaffNote = ({ db }, campaignId, note) =>
+    db.transaction((trx) => addTimelineNote(trx, campaignId, note));

@@ -48,8 +48,7 @@ const applyCorrection = async (trx, report, changes, staffId) => {
 
 export const saveDraftReport = async ({ db }, campaign, fields) => {
     const platform = fields.platform ?? DEFAULT_AD_PLATFORMS[campaign.destination];
-    const [report] = await insertReports(db, [{ ...fields, platform, campaign_id: campaign.id }]);
-    return report;
+    await insertReports(db, [{ ...fields, platform, campaign_id: campaign.id }]);
 };
 
 /** Edits a draft or corrects a published report. A revision that changes nothing is ignored. */

@@ -5,6 +5,7 @@ import { api } from "../api/client";
 import { useApiForm } from "./useApiForm";
 import { useApiMutation } from "./useApiMutation";
 import { useApiQuery, usePagedQuery } from "./useApiQuery";
+import { useIdempotentPost } from "./useIdempotentPost";
 
 export const useBudget = (campaignId) =>
     useApiQuery(`/campaigns/${campaignId}/budget`, { isPolling: true });
@@ -28,18 +29,16 @@ export const useDeleteReport = (id, options) =>
     useApiMutation(() => api.delete(`/staff/reports/${id}`), options);
 
 /** Revises `report`, or without one creates a draft for `campaign`. */
-export const useReportForm = ({ campaign, report, ...formOptions }) =>
-    useApiForm({
+export const useReportForm = ({ campaign, report, ...formOptions }) => {
+    const createDraft = useIdempotentPost(`/staff/campaigns/${campaign.id}/reports`);
+    const reviseReport = (values) =>
+        api.put(`/staff/reports/${report.id}`, { ...values, expected_status: report.status });
+    return useApiForm({
         schema: reportFormSchema,
-        sendRequest: (values) =>
-            report
-                ? api.put(`/staff/reports/${report.id}`, {
-                      ...values,
-                      expected_status: report.status,
-                  })
-                : api.post(`/staff/campaigns/${campaign.id}/reports`, values),
+        sendRequest: report ? reviseReport : createDraft,
         ...formOptions,
     });
+};
 
 export const useReportNotesForm = (report, onSuccess) =>
     useApiForm({

@@ -1,9 +1,7 @@
 import { DESTINATIONS } from "@cuebrief/domain/destinations";
 import { createRequestFormSchema, MAX_REQUEST_LENGTH } from "@cuebrief/domain/schemas/requests";
-import { randomUUID } from "expo-crypto";
-import { useState } from "react";
-import { api } from "../../api/client";
 import { useApiForm } from "../../hooks/useApiForm";
+import { useIdempotentPost } from "../../hooks/useIdempotentPost";
 import FormDialog from "../dialogs/FormDialog";
 import TextField from "../forms/TextField";
 
@@ -23,14 +21,10 @@ const PROMPTS_BY_KIND = {
 
 const RequestDialog = ({ campaign, kind, onClose }) => {
     const { title, message, label } = PROMPTS_BY_KIND[kind];
-    const [idempotencyKey] = useState(randomUUID);
     const form = useApiForm({
         schema: createRequestFormSchema(campaign.destination),
         defaultValues: { kind, text: "", content_url: "" },
-        sendRequest: (values) =>
-            api.post(`/campaigns/${campaign.id}/requests`, values, {
-                headers: { "Idempotency-Key": idempotencyKey },
-            }),
+        sendRequest: useIdempotentPost(`/campaigns/${campaign.id}/requests`),
         onSuccess: onClose,
     });
 

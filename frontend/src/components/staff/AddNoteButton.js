@@ -1,7 +1,7 @@
 import { MAX_NOTE_LENGTH, noteSchema } from "@cuebrief/domain/schemas/timeline";
-import { api } from "../../api/client";
 import { useApiForm } from "../../hooks/useApiForm";
 import { useDisclosure } from "../../hooks/useDisclosure";
+import { useIdempotentPost } from "../../hooks/useIdempotentPost";
 import ActionButton from "../common/ActionButton";
 import FormDialog from "../dialogs/FormDialog";
 import TextField from "../forms/TextField";
@@ -10,7 +10,7 @@ const NoteDialog = ({ title, hint, path, onClose }) => {
     const form = useApiForm({
         schema: noteSchema,
         defaultValues: { text: "" },
-        sendRequest: (values) => api.post(path, values),
+        sendRequest: useIdempotentPost(path),
         onSuccess: onClose,
     });
 
