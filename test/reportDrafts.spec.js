@@ -40,7 +40,7 @@ test("staff add notes to one draft and publish only that one", async ({
     expect(await fetchReports(artist, campaign)).toMatchObject([{ notes: "A strong start." }]);
 });
 
-test("Select all spans pages and skips a blocked draft", async ({
+test("Select all spans pages, and publishing skips a blocked draft", async ({
     server,
     openApp,
     staff,
@@ -51,7 +51,7 @@ test("Select all spans pages and skips a blocked draft", async ({
     await insertReports(server.db, Array(199).fill(row));
     await createDraftReport(staff, campaign, { ...MID_RUN, spend_cents: 100 });
     const page = await openApp(staff, "/staff/reports");
-    await expect(getVisibleText(page, "Select all skips 1 that can't be published.")).toBeVisible();
+    await expect(getVisibleText(page, "Publishing skips 1 that can't be published.")).toBeVisible();
 
     await page.getByRole("checkbox", { name: "Select all" }).click();
     await getButton(page, "Publish 199 drafts").click();

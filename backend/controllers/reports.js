@@ -3,7 +3,7 @@ import { findBusinessDetails } from "../models/businessDetails.js";
 import { findReport, listCampaignReports, listDraftReports } from "../models/reports.js";
 import { annotateReports, getBudgetSummary } from "../services/reports/counting.js";
 import {
-    discardDraftReport,
+    discardDraftReports,
     reviseReport,
     saveDraftNotes,
     saveDraftReport,
@@ -78,7 +78,14 @@ export const editDraftNotes = async (req, res) => {
 // @route   DELETE /api/staff/reports/:id
 // @access  Staff
 export const deleteDraft = async (req, res) => {
-    await discardDraftReport(req.app.locals, req.report, req.user);
+    await discardDraftReports(req.app.locals, [req.report.id]);
+    sendData(res);
+};
+
+// @route   POST /api/staff/report-drafts/delete
+// @access  Staff
+export const deleteDrafts = async (req, res) => {
+    await discardDraftReports(req.app.locals, req.body.ids);
     sendData(res);
 };
 

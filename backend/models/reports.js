@@ -113,4 +113,4 @@ export const listOwnedReportIds = (db, userId) =>
 export const updateReports = (db, ids, changes) =>
     db("reports").whereIn("id", ids).update(serializeFields(changes));
 
-export const deleteReport = (db, id) => db("reports").where({ id }).delete();
+export const deleteReports = (db, ids) => db("reports").whereIn("id", ids).delete();

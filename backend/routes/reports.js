@@ -1,6 +1,6 @@
 import { idempotencyHeadersSchema, pageQuerySchema } from "@cuebrief/domain/schemas/fields";
 import {
-    publishReportsSchema,
+    reportBatchSchema,
     reportNotesSchema,
     reportRevisionSchema,
     reportSchema,
@@ -61,8 +61,16 @@ export default [
         path: "/staff/report-drafts/publish",
         summary: "Publish several drafts, all or none",
         access: "staff",
-        body: publishReportsSchema,
+        body: reportBatchSchema,
         handler: reports.publishDrafts,
+    },
+    {
+        method: "post",
+        path: "/staff/report-drafts/delete",
+        summary: "Delete several drafts, all or none",
+        access: "staff",
+        body: reportBatchSchema,
+        handler: reports.deleteDrafts,
     },
     {
         method: "post",

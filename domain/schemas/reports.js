@@ -13,7 +13,7 @@ const MAX_REPORT_TITLE_LENGTH = 120;
 export const MAX_REPORT_NOTES_LENGTH = 5_000;
 export const MAX_CORRECTION_NOTE_LENGTH = 300;
 export const MAX_METRIC_COUNT = 50;
-export const MAX_PUBLISH_COUNT = 200;
+export const MAX_BATCH_SIZE = 200;
 const MAX_METRIC_VALUE = 1e12;
 
 export const metricSchema = z
@@ -71,10 +71,10 @@ export const reportRevisionSchema = createReportSchema({
     expected_status: z.enum(["draft", "published"]).optional(),
 });
 
-export const publishReportsSchema = z.object({
+export const reportBatchSchema = z.object({
     ids: z
-        .array(idSchema.toLowerCase(), "Choose the reports to publish.")
+        .array(idSchema.toLowerCase(), "Choose at least one draft.")
         .overwrite((ids) => [...new Set(ids)])
-        .min(1, "Choose the reports to publish.")
-        .max(MAX_PUBLISH_COUNT, `Publish up to ${MAX_PUBLISH_COUNT} reports at a time.`),
+        .min(1, "Choose at least one draft.")
+        .max(MAX_BATCH_SIZE, `Choose up to ${MAX_BATCH_SIZE} reports at a time.`),
 });

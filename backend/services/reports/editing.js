@@ -3,17 +3,18 @@ import { reconcileBreakdowns } from "@cuebrief/domain/breakdowns";
 import { DEFAULT_AD_PLATFORMS } from "@cuebrief/domain/figures";
 import { findPublishError } from "@cuebrief/domain/spend";
 import { ConflictError, NotFoundError } from "../../errors.js";
-import { lockCampaign } from "../../models/campaigns.js";
+import { lockCampaign, lockCampaigns } from "../../models/campaigns.js";
 import { enqueueJob } from "../../models/jobs.js";
 import {
-    deleteReport,
+    deleteReports,
     findReport,
     insertReports,
     listPublishedReports,
+    listReportsByIds,
     updateReports,
 } from "../../models/reports.js";
 import { addTimelineNote } from "../timeline.js";
-import { refreshReportTotals } from "./counting.js";
+import { listCampaignIds, refreshReportTotals } from "./counting.js";
 
 /** Locks the campaign of `report`, and returns the report as it is under that lock. */
 const lockReport = async (trx, { id, campaign_id }, staff) => {
@@ -75,8 +76,10 @@ export const saveDraftNotes = ({ db }, report, staff, notes) =>
         await updateReports(trx, [report.id], { notes });
     });
 
-export const discardDraftReport = ({ db }, report, staff) =>
+/** Deletes all of `reportIds` or, if one has been published, none. */
+export const discardDraftReports = ({ db }, reportIds) =>
     db.transaction(async (trx) => {
-        assertDraft(await lockReport(trx, report, staff));
-        await deleteReport(trx, report.id);
+        await lockCampaigns(trx, listCampaignIds(await listReportsByIds(trx, reportIds)));
+        for (const report of await listReportsByIds(trx, reportIds)) assertDraft(report);
+        await deleteReports(trx, reportIds);
     });

@@ -113,6 +113,7 @@ export const ROUTE_TABLE = {
     "post /staff/campaigns/:id/reports": [STAFF, "active", buildReport()],
     "get /staff/report-drafts": [STAFF],
     "post /staff/report-drafts/publish": [STAFF, null, { ids: [UNKNOWN_ID] }],
+    "post /staff/report-drafts/delete": [STAFF, null, { ids: [UNKNOWN_ID] }],
     "put /staff/reports/:id": [STAFF, "report", buildReport()],
     "put /staff/reports/:id/notes": [STAFF, "draft", { notes: "A note." }],
     "post /staff/reports/:id/publish": [STAFF, "draft"],

@@ -25,8 +25,8 @@ export const useReleases = () => usePagedQuery("/overview/releases");
 export const usePublishReports = (ids, options) =>
     useApiMutation(() => api.post("/staff/report-drafts/publish", { ids }), options);
 
-export const useDeleteReport = (id, options) =>
-    useApiMutation(() => api.delete(`/staff/reports/${id}`), options);
+export const useDeleteReports = (ids, options) =>
+    useApiMutation(() => api.post("/staff/report-drafts/delete", { ids }), options);
 
 /** Revises `report`, or without one creates a draft for `campaign`. */
 export const useReportForm = ({ campaign, report, ...formOptions }) => {

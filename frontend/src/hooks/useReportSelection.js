@@ -1,17 +1,16 @@
-import { MAX_PUBLISH_COUNT } from "@cuebrief/domain/schemas/reports";
+import { MAX_BATCH_SIZE } from "@cuebrief/domain/schemas/reports";
 import { useCallback, useState } from "react";
 
-const listPublishableIds = (reports = []) =>
-    reports.filter((report) => !report.publish_error).map(({ id }) => id);
+const listIds = (reports) => reports.map(({ id }) => id);
 
-/** Tracks which rows of the paged `drafts` query are selected for publishing. */
+/** Tracks which rows of the paged `drafts` query are selected. */
 export const useReportSelection = (drafts) => {
     const [checkedIds, setCheckedIds] = useState([]);
-    const publishableIds = listPublishableIds(drafts.data);
-    // A checked draft drops out once it is published, deleted or blocked.
-    const selectedIds = publishableIds.filter((id) => checkedIds.includes(id));
-    const batchSize = Math.min(publishableIds.length, MAX_PUBLISH_COUNT);
-    const isAllSelected = batchSize > 0 && selectedIds.length >= batchSize;
+    const reports = drafts.data ?? [];
+    // A checked draft drops out once it is published or deleted.
+    const selectedReports = reports.filter(({ id }) => checkedIds.includes(id));
+    const batchSize = Math.min(reports.length, MAX_BATCH_SIZE);
+    const isAllSelected = batchSize > 0 && selectedReports.length >= batchSize;
 
     const toggleReport = useCallback((id) => {
         setCheckedIds((ids) =>
@@ -23,8 +22,14 @@ export const useReportSelection = (drafts) => {
         if (isAllSelected) return setCheckedIds([]);
         // A full batch spans two pages.
         const { data } = drafts.hasNextPage ? await drafts.fetchNextPage() : drafts;
-        setCheckedIds(listPublishableIds(data).slice(0, MAX_PUBLISH_COUNT));
+        setCheckedIds(listIds(data).slice(0, MAX_BATCH_SIZE));
     };
 
-    return { selectedIds, isAllSelected, toggleReport, toggleAll };
+    return {
+        selectedIds: listIds(selectedReports),
+        publishableIds: listIds(selectedReports.filter((report) => !report.publish_error)),
+        isAllSelected,
+        toggleReport,
+        toggleAll,
+    };
 };

@@ -1,26 +1,27 @@
-import { useDeleteReport } from "../../hooks/reports";
+import { formatCount } from "@cuebrief/domain/numbers";
+import { useDeleteReports } from "../../hooks/reports";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import IconAction from "../common/IconAction";
 import ConfirmDialog from "../dialogs/ConfirmDialog";
 
-const DeleteDraftButton = ({ report, onDeleted }) => {
+const DeleteDraftsButton = ({ label = "Delete draft", reportIds, onDeleted }) => {
     const dialog = useDisclosure();
     const isOnline = useIsOnline();
-    const deletion = useDeleteReport(report.id, { onSuccess: onDeleted });
+    const deletion = useDeleteReports(reportIds, { onSuccess: onDeleted });
 
     return (
         <>
             <IconAction
                 icon="trash-can-outline"
-                label="Delete draft"
-                disabled={!isOnline}
+                label={label}
+                disabled={!isOnline || reportIds.length === 0}
                 onPress={dialog.open}
             />
             {dialog.isOpen && (
                 <ConfirmDialog
-                    title="Delete this draft?"
-                    message={`“${report.title}” and its notes will be deleted. This can't be undone.`}
+                    title={`Delete ${formatCount(reportIds.length, "draft")}?`}
+                    message="The figures and notes will be deleted. This can't be undone."
                     submitLabel="Delete"
                     isDestructive
                     mutation={deletion}
@@ -31,4 +32,4 @@ const DeleteDraftButton = ({ report, onDeleted }) => {
     );
 };
 
-export default DeleteDraftButton;
+export default DeleteDraftsButton;

@@ -13,7 +13,7 @@ import Caption from "../common/Caption";
 import Icon from "../common/Icon";
 import Selectable from "../common/Selectable";
 import Notice from "../feedback/Notice";
-import DeleteDraftButton from "./DeleteDraftButton";
+import DeleteDraftsButton from "./DeleteDraftsButton";
 
 // An imported report's title repeats its platform and period.
 const describeDraft = ({ source, title, platform, period_start, period_end }) =>
@@ -43,7 +43,6 @@ const DraftCard = ({ report, isSelected, onToggle, onEditNotes }) => {
     const navigation = useNavigation();
     const isWide = useIsWide();
     const { id, campaign, notes, publish_error } = report;
-    const unselectedIcon = publish_error ? "checkbox-blank-off-outline" : "checkbox-blank-outline";
 
     return (
         <View
@@ -55,13 +54,12 @@ const DraftCard = ({ report, isSelected, onToggle, onEditNotes }) => {
                 <Selectable
                     role="checkbox"
                     isSelected={isSelected}
-                    disabled={Boolean(publish_error)}
                     onPress={() => onToggle(id)}
                     style={[styles.checkbox, isWide && sharedStyles.fill]}
                 >
                     <View style={styles.checkboxContent}>
                         <Icon
-                            name={isSelected ? "checkbox-marked" : unselectedIcon}
+                            name={isSelected ? "checkbox-marked" : "checkbox-blank-outline"}
                             size={24}
                             color={isSelected ? colors.primary : colors.outline}
                         />
@@ -82,7 +80,7 @@ const DraftCard = ({ report, isSelected, onToggle, onEditNotes }) => {
                         label="Preview"
                         onPress={() => navigation.navigate("ReportView", { id })}
                     />
-                    <DeleteDraftButton report={report} />
+                    <DeleteDraftsButton reportIds={[report.id]} />
                 </View>
             </View>
             {publish_error && (

@@ -1,5 +1,5 @@
 import { formatCount } from "@cuebrief/domain/numbers";
-import { MAX_PUBLISH_COUNT } from "@cuebrief/domain/schemas/reports";
+import { MAX_BATCH_SIZE } from "@cuebrief/domain/schemas/reports";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import ActionButton from "../../components/common/ActionButton";
@@ -8,6 +8,7 @@ import EmptyState from "../../components/feedback/EmptyState";
 import OptionRow from "../../components/forms/OptionRow";
 import PagedList from "../../components/layout/PagedList";
 import Screen from "../../components/layout/Screen";
+import DeleteDraftsButton from "../../components/reports/DeleteDraftsButton";
 import DraftCard from "../../components/reports/DraftCard";
 import DraftNotesDialog from "../../components/reports/DraftNotesDialog";
 import PublishButton from "../../components/reports/PublishButton";
@@ -21,15 +22,15 @@ const describeDrafts = ({ data: reports, hasNextPage }) => {
     const blockedCount = reports.filter((report) => report.publish_error).length;
     return [
         "Only the team sees these drafts.",
-        (hasNextPage || reports.length > MAX_PUBLISH_COUNT) &&
-            `Publish up to ${MAX_PUBLISH_COUNT} at a time.`,
-        blockedCount > 0 && `Select all skips ${blockedCount} that can't be published.`,
+        (hasNextPage || reports.length > MAX_BATCH_SIZE) &&
+            `Publish up to ${MAX_BATCH_SIZE} at a time.`,
+        blockedCount > 0 && `Publishing skips ${blockedCount} that can't be published.`,
     ]
         .filter(Boolean)
         .join(" ");
 };
 
-const SelectionBar = ({ selection: { selectedIds, isAllSelected, toggleAll } }) => (
+const SelectionBar = ({ selection: { selectedIds, publishableIds, isAllSelected, toggleAll } }) => (
     <View style={sharedStyles.row}>
         <View style={styles.selectAll}>
             <OptionRow
@@ -39,10 +40,11 @@ const SelectionBar = ({ selection: { selectedIds, isAllSelected, toggleAll } }) 
                 onPress={toggleAll}
             />
         </View>
+        <DeleteDraftsButton label="Delete selected drafts" reportIds={selectedIds} />
         <PublishButton
-            label={selectedIds.length > 0 ? `Publish ${selectedIds.length}` : "Publish"}
-            accessibilityLabel={`Publish ${formatCount(selectedIds.length, "draft")}`}
-            reportIds={selectedIds}
+            label={publishableIds.length > 0 ? `Publish ${publishableIds.length}` : "Publish"}
+            accessibilityLabel={`Publish ${formatCount(publishableIds.length, "draft")}`}
+            reportIds={publishableIds}
         />
     </View>
 );

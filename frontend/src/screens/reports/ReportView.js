@@ -5,7 +5,7 @@ import SectionCard from "../../components/layout/SectionCard";
 import StatGrid from "../../components/layout/StatGrid";
 import AboutReportCard from "../../components/reports/AboutReportCard";
 import DailyCard from "../../components/reports/DailyCard";
-import DeleteDraftButton from "../../components/reports/DeleteDraftButton";
+import DeleteDraftsButton from "../../components/reports/DeleteDraftsButton";
 import FiguresCard from "../../components/reports/FiguresCard";
 import RegionsCard from "../../components/reports/RegionsCard";
 import ReportActions from "../../components/reports/ReportActions";
@@ -47,7 +47,7 @@ const ReportView = ({ route }) => {
             query={reportQuery}
             actions={
                 report?.status === "draft" && (
-                    <DeleteDraftButton report={report} onDeleted={goBack} />
+                    <DeleteDraftsButton reportIds={[report.id]} onDeleted={goBack} />
                 )
             }
             renderFooter={() => <ReportActions report={report} />}
