@@ -3,7 +3,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { useSession } from "../../context/SessionContext";
 import { useCampaignArtwork, useRemoveArtwork } from "../../hooks/artwork";
-import { useArtworkUploader } from "../../hooks/useArtworkUploader";
+import { useArtworkUploader } from "../../hooks/brief/useArtworkUploader";
 import LinkRow from "../campaigns/LinkRow";
 import Caption from "../common/Caption";
 import ConfirmDialog from "../dialogs/ConfirmDialog";

@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { useArtworkUploader } from "../../hooks/useArtworkUploader";
-import { useBriefForm } from "../../hooks/useBriefForm";
-import { BRIEF_STEPS, useBriefSteps } from "../../hooks/useBriefSteps";
+import { useArtworkUploader } from "../../hooks/brief/useArtworkUploader";
+import { useBriefForm } from "../../hooks/brief/useBriefForm";
+import { BRIEF_STEPS, useBriefSteps } from "../../hooks/brief/useBriefSteps";
 import Notice from "../feedback/Notice";
 import RestoredDraftNotice from "../forms/RestoredDraftNotice";
 import ScrollScreen from "../layout/ScrollScreen";

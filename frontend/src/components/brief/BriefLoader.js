@@ -1,5 +1,5 @@
 import { useActivePackages } from "../../hooks/agency";
-import { useBriefDraft } from "../../hooks/useBriefDraft";
+import { useBriefDraft } from "../../hooks/brief/useBriefDraft";
 import { hasVisibleData } from "../feedback/QueryState";
 import QueryScreen from "../layout/QueryScreen";
 import Screen from "../layout/Screen";

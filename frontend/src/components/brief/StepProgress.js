@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { BRIEF_STEPS } from "../../hooks/useBriefSteps";
+import { BRIEF_STEPS } from "../../hooks/brief/useBriefSteps";
 import { colors, radii, spacing } from "../../theme/tokens";
 
 const StepProgress = ({ stepIndex }) => (

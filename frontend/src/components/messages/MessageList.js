@@ -2,7 +2,7 @@ import { getToday } from "@cuebrief/domain/dates";
 import { formatCount } from "@cuebrief/domain/numbers";
 import { useImperativeHandle, useMemo, useRef, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-import { useReadMarker } from "../../hooks/useReadMarker";
+import { useReadMarker } from "../../hooks/conversation/useReadMarker";
 import { sharedStyles } from "../../theme/sharedStyles";
 import { radii, shadows, spacing } from "../../theme/tokens";
 import { INVERTED_LIST_PROPS } from "../../utils/invertedListProps";

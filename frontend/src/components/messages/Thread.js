@@ -1,8 +1,8 @@
 import { useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSession } from "../../context/SessionContext";
-import { useOutbox } from "../../hooks/useOutbox";
-import { useThread } from "../../hooks/useThread";
+import { useOutbox } from "../../hooks/conversation/useOutbox";
+import { useThread } from "../../hooks/conversation/useThread";
 import { sharedStyles } from "../../theme/sharedStyles";
 import { colors, spacing } from "../../theme/tokens";
 import EmptyState from "../feedback/EmptyState";

@@ -3,7 +3,7 @@ import { sendEditedBrief } from "../../api/briefs";
 import BriefLoader from "../../components/brief/BriefLoader";
 import LockedBriefState from "../../components/brief/LockedBriefState";
 import ScrollScreen from "../../components/layout/ScrollScreen";
-import { useBriefSource } from "../../hooks/useBriefSource";
+import { useBriefSource } from "../../hooks/brief/useBriefSource";
 
 const TITLE = "Edit campaign";
 

@@ -1,6 +1,6 @@
 import { sendNewBrief } from "../../api/briefs";
 import BriefLoader from "../../components/brief/BriefLoader";
-import { useBriefSource } from "../../hooks/useBriefSource";
+import { useBriefSource } from "../../hooks/brief/useBriefSource";
 
 /** With params `{ from, mode }`, the form starts as a copy of campaign `from`. */
 const NewCampaign = ({ navigation, route }) => {

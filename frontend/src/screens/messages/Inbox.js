@@ -9,7 +9,7 @@ import ConversationRow from "../../components/messages/ConversationRow";
 import EmptyInbox from "../../components/messages/EmptyInbox";
 import { useSession } from "../../context/SessionContext";
 import { useConversations } from "../../hooks/messages";
-import { useCampaignSelection } from "../../hooks/useCampaignSelection";
+import { useCampaignSelection } from "../../hooks/staff/useCampaignSelection";
 
 const VIEW_OPTIONS = [
     { value: undefined, label: "All" },

@@ -13,8 +13,8 @@ import DraftCard from "../../components/reports/DraftCard";
 import DraftNotesDialog from "../../components/reports/DraftNotesDialog";
 import PublishButton from "../../components/reports/PublishButton";
 import { useReportDrafts } from "../../hooks/reports";
+import { useReportSelection } from "../../hooks/staff/useReportSelection";
 import { useIsWide } from "../../hooks/useIsWide";
-import { useReportSelection } from "../../hooks/useReportSelection";
 import { sharedStyles } from "../../theme/sharedStyles";
 import { colors, spacing } from "../../theme/tokens";
 

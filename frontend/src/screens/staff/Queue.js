@@ -11,8 +11,8 @@ import QueueFilters from "../../components/staff/QueueFilters";
 import QueueRow from "../../components/staff/QueueRow";
 import { useSession } from "../../context/SessionContext";
 import { useQueue } from "../../hooks/queue";
-import { useCampaignSelection } from "../../hooks/useCampaignSelection";
-import { useQueueShortcuts } from "../../hooks/useQueueShortcuts";
+import { useCampaignSelection } from "../../hooks/staff/useCampaignSelection";
+import { useQueueShortcuts } from "../../hooks/staff/useQueueShortcuts";
 
 const Queue = ({ navigation, route }) => {
     const { user } = useSession();

@@ -5,8 +5,8 @@ import {
     UIImagePickerPreferredAssetRepresentationMode,
 } from "expo-image-picker";
 import { useState } from "react";
-import { uploadFile } from "../api/upload";
-import { useToast } from "../context/ToastContext";
+import { uploadFile } from "../../api/upload";
+import { useToast } from "../../context/ToastContext";
 
 /**
  * Picks images and posts each to `path`. `uploads` holds the unfinished ones, as

@@ -3,7 +3,7 @@ import { createBriefFormSchema } from "@cuebrief/domain/schemas/briefForm";
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect, useMemo, useRef } from "react";
 import { useDebouncedCallback } from "use-debounce";
-import { useApiForm } from "./useApiForm";
+import { useApiForm } from "../useApiForm";
 import { BRIEF_STEPS } from "./useBriefSteps";
 
 const DRAFT_DEBOUNCE_MS = 400;

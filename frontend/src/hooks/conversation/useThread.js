@@ -1,7 +1,7 @@
 import { mergeEarlierPage, mergeLatestPage } from "@cuebrief/domain/threads";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
-import { fetchMessagePage } from "./messages";
+import { fetchMessagePage } from "../messages";
 
 /** Joins each new `latestPage` with the messages seen before it, and loads earlier ones. */
 export const useThread = (campaignId, latestPage) => {

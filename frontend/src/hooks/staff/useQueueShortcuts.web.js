@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
-import { useIsWide } from "./useIsWide";
+import { useIsWide } from "../useIsWide";
 
 const HINT = "Press j and k to move through the queue, and / to search.";
 const LETTER_STEPS = { j: 1, k: -1 };

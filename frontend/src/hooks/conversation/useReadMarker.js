@@ -2,9 +2,9 @@ import { READ_FIELDS } from "@cuebrief/domain/threads";
 import { useIsFocused } from "@react-navigation/native";
 import { focusManager } from "@tanstack/react-query";
 import { useCallback, useEffect, useState, useSyncExternalStore } from "react";
-import { useSession } from "../context/SessionContext";
-import { useMarkRead } from "./messages";
-import { useIsOnline } from "./useIsOnline";
+import { useSession } from "../../context/SessionContext";
+import { useMarkRead } from "../messages";
+import { useIsOnline } from "../useIsOnline";
 
 const useIsInForeground = () =>
     useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());

@@ -1,8 +1,8 @@
 import { BLANK_FORM_VALUES, buildFormValues } from "@cuebrief/domain/briefForm";
 import { useMemo } from "react";
-import { useCampaignArtwork } from "./artwork";
-import { useCampaign } from "./campaigns";
-import { useReplacementLink } from "./requests";
+import { useCampaignArtwork } from "../artwork";
+import { useCampaign } from "../campaigns";
+import { useReplacementLink } from "../requests";
 
 /**
  * Loads the `baseline` values that the form starts from: blank without a `campaignId`, else that

@@ -1,7 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { BackHandler, Platform } from "react-native";
-import { spacing } from "../theme/tokens";
+import { spacing } from "../../theme/tokens";
 
 /** Each step's fields are in screen order. */
 export const BRIEF_STEPS = [

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useCallback } from "react";
-import { useIsWide } from "./useIsWide";
+import { useIsWide } from "../useIsWide";
 
 /**
  * The campaign selected in a SplitView. It is a route param, so that a reload keeps it.

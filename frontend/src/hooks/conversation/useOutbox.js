@@ -1,8 +1,8 @@
 import { useMutationState } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useCallback, useEffect } from "react";
-import { getMessagesPath, useSendMessage } from "./messages";
-import { useDraft } from "./useDraft";
+import { getMessagesPath, useSendMessage } from "../messages";
+import { useDraft } from "../useDraft";
 
 const hasSameKey = (a, b) => a.idempotency_key === b.idempotency_key;
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { useMemo, useState } from "react";
-import { useDraft } from "./useDraft";
+import { useDraft } from "../useDraft";
 
 // `changes` holds only the fields that differ from the form's baseline, so that restoring a draft
 // never undoes what another device has changed since.
