@@ -40,6 +40,8 @@ const PagedList = ({ query, header, emptyState, contentStyle, ...listProps }) =>
             ListFooterComponent={query.isFetchingNextPage && <Spinner size="small" />}
             onEndReached={loadNextPage}
             onEndReachedThreshold={1}
+            // The default of 21 screens of rows makes each key press in the header slow to paint.
+            windowSize={5}
             keyboardShouldPersistTaps="handled"
             refreshControl={<RefreshControl {...refreshProps} />}
             contentContainerStyle={[sharedStyles.contentColumn, styles.content, contentStyle]}
