@@ -60,6 +60,11 @@ test("an artist books a release on three platforms, replaces a link and reads th
         await expect(getCard(page, "Timeline")).toContainText(REPLACEMENT_LINK);
     });
 
+    await test.step("Run again starts from the new link", async () => {
+        await page.goto(`/campaigns/new?mode=again&from=${page.url().split("/").at(-1)}`);
+        await expect(getTextbox(page, "Content link")).toHaveValue(REPLACEMENT_LINK);
+    });
+
     for (const campaign of await readData(artist.get("/campaigns"))) {
         await createPublishedReport(staff, campaign, {
             spend_cents: 5_000,

@@ -36,6 +36,17 @@ describe("wrong passwords", () => {
         expect(countRefusals(await sendWrongPasswords(server, artist, 13))).toBe(3);
     });
 
+    test("from one IPv6 network share a counter", async ({ server, artist }) => {
+        const statuses = await sendConcurrently(11, (index) =>
+            requestSignIn(server, artist.user.email, "wrong").set(
+                "X-Forwarded-For",
+                `2001:db8::${index + 1}`,
+            ),
+        );
+
+        expect(countRefusals(statuses)).toBe(1);
+    });
+
     test("lead to a 429 that says when to retry", async ({ server, artist }) => {
         await sendWrongPasswords(server, artist, 10);
 

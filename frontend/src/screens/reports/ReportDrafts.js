@@ -42,7 +42,7 @@ const SelectionBar = ({ selection: { selectedIds, publishableIds, isAllSelected,
         </View>
         <DeleteDraftsButton label="Delete selected drafts" reportIds={selectedIds} />
         <PublishButton
-            compact
+            compact={!useIsWide()}
             label={publishableIds.length > 0 ? `Publish ${publishableIds.length}` : "Publish"}
             accessibilityLabel={`Publish ${formatCount(publishableIds.length, "draft")}`}
             reportIds={publishableIds}
