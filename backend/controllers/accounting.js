@@ -3,6 +3,7 @@ import { getExportFileName } from "@cuebrief/domain/accounting";
 import { listAccountingEntries, sumAccountingEntries } from "../models/accountingEntries.js";
 import { listPaymentAlerts } from "../models/paymentAlerts.js";
 import { generateAccountingCsv } from "../services/payments/accountingExport.js";
+import { disableCaching } from "./download.js";
 import { sendData, sendPage } from "./envelope.js";
 
 // @route   GET /api/staff/accounting/totals
@@ -21,7 +22,7 @@ export const getEntries = async (req, res) => {
 // @route   GET /api/staff/accounting/export
 // @access  Staff
 export const exportEntries = async (req, res) => {
-    res.attachment(getExportFileName(req.validQuery));
+    disableCaching(res).attachment(getExportFileName(req.validQuery));
     await pipeline(generateAccountingCsv(req.app.locals.db, req.validQuery), res);
 };
 

@@ -7,12 +7,12 @@ import {
     replaceCampaignArtwork,
     saveDraftArtwork,
 } from "../services/artwork/attachments.js";
+import { disableCaching } from "./download.js";
 import { sendCreated, sendData, sendPage } from "./envelope.js";
 
 const sendImage = (res, contentType, bytes) => {
     if (!bytes) throw new NotFoundError("image");
-    // Unreleased artwork must not stay in a shared device's HTTP cache.
-    res.set("Cache-Control", "private, no-store").type(contentType).send(bytes);
+    disableCaching(res).type(contentType).send(bytes);
 };
 
 // @route   POST /api/artwork

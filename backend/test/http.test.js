@@ -47,3 +47,11 @@ test("a server without a web build logs how to make one", ({ server }) => {
 
     expect(logWarning).toHaveBeenCalledWith(expect.stringContaining("npm run build"));
 });
+
+test("the bookkeeper's CSV is never cached", async ({ staff }) => {
+    const period = { period_start: "2027-01-01", period_end: "2027-01-31" };
+
+    const { headers } = await staff.get("/staff/accounting/export").query(period);
+
+    expect(headers["cache-control"]).toBe("private, no-store");
+});
