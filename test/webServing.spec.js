@@ -1,3 +1,4 @@
+import { countDownloadedBytes } from "./support/downloadSize.js";
 import { expect, test } from "./support/fixtures.js";
 
 const fetchBundle = async (server) => {
@@ -33,9 +34,5 @@ test("the first load is under 1 MB compressed, fonts included", async ({ page, s
     await page.goto(server.url);
     await expect(page.getByRole("button", { name: "Sign in" })).toBeVisible();
 
-    const byteCounts = await page.evaluate(() =>
-        performance.getEntries().map(({ encodedBodySize = 0 }) => encodedBodySize),
-    );
-
-    expect(byteCounts.reduce((total, byteCount) => total + byteCount)).toBeLessThan(1_000_000);
+    expect(await countDownloadedBytes(page)).toBeLessThan(1_000_000);
 });
