@@ -30,7 +30,10 @@ const describeDrafts = ({ data: reports, hasNextPage }) => {
         .join(" ");
 };
 
-const SelectionBar = ({ selection: { selectedIds, publishableIds, isAllSelected, toggleAll } }) => (
+const SelectionBar = ({
+    isWide,
+    selection: { selectedIds, publishableIds, isAllSelected, toggleAll },
+}) => (
     <View style={sharedStyles.row}>
         <View style={styles.selectAll}>
             <OptionRow
@@ -42,7 +45,7 @@ const SelectionBar = ({ selection: { selectedIds, publishableIds, isAllSelected,
         </View>
         <DeleteDraftsButton label="Delete selected drafts" reportIds={selectedIds} />
         <PublishButton
-            compact={!useIsWide()}
+            compact={!isWide}
             label={publishableIds.length > 0 ? `Publish ${publishableIds.length}` : "Publish"}
             accessibilityLabel={`Publish ${formatCount(publishableIds.length, "draft")}`}
             reportIds={publishableIds}
@@ -56,7 +59,7 @@ const ReportDrafts = ({ navigation }) => {
     const [notesReport, setNotesReport] = useState(null);
     const isWide = useIsWide();
     const hasDrafts = drafts.data?.length > 0;
-    const selectionBar = hasDrafts && <SelectionBar selection={selection} />;
+    const selectionBar = hasDrafts && <SelectionBar isWide={isWide} selection={selection} />;
 
     const openImport = () => navigation.navigate("ReportImport");
 
